@@ -1,0 +1,44 @@
+import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
+import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+
+export interface Random {
+  /** From `minimum` inclusive to `maximum` exclusive. */
+  getFloat(minimum: number, maximum: number): number;
+  /** From `minimum` to `maximum`, both inclusive. */
+  getInteger(minimum: number, maximum: number): number;
+  getBoolean(probability: number): boolean;
+  getItem<Item>(items: readonly Item[]): Item;
+}
+
+/** Unsigned 32-bit FNV-1a with a final mix, so that similar keys give unrelated values. */
+export function hashString(key: string): number {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < key.length; index++) {
+    hash = Math.imul(hash ^ key.charCodeAt(index), 0x01000193);
+  }
+  hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
+  return (hash ^ (hash >>> 13)) >>> 0;
+}
+
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) throw new RangeError(`No item at index ${index} of ${items.length}`);
+  return item;
+}
+
+export function createRandom(seed: string): Random {
+  const generator = xoroshiro128plus(hashString(seed));
+  // The generator's first outputs are barely mixed.
+  for (let count = 0; count < 4; count++) generator.next();
+
+  const getFloat: Random['getFloat'] = (minimum, maximum) =>
+    minimum + uniformFloat32(generator) * (maximum - minimum);
+  const getInteger: Random['getInteger'] = (minimum, maximum) =>
+    Math.floor(getFloat(minimum, maximum + 1));
+  return {
+    getFloat,
+    getInteger,
+    getBoolean: (probability) => getFloat(0, 1) < probability,
+    getItem: (items) => getCyclicItem(items, getInteger(0, items.length - 1)),
+  };
+}
