@@ -1,0 +1,26 @@
+import pLimit, { type LimitFunction } from 'p-limit';
+
+import type { Services } from '../services/Services';
+
+/** The thunks' extra argument: the services, and the coordination state of their calls. */
+export interface ThunkContext extends Services {
+  /** Runs calls that can open a system prompt. Two at once can leave one unsettled on Android. */
+  promptQueue: LimitFunction;
+  albumReadQueue: LimitFunction;
+  libraryReadQueue: LimitFunction;
+  /** The library read that waits behind the running one. Further requests share it. */
+  queuedLibraryRead: Promise<boolean> | null;
+  /** Assets whose next change event comes from the app's own favourite write. */
+  ownWriteAssetIds: Set<string>;
+}
+
+export function createThunkContext(services: Services): ThunkContext {
+  return {
+    ...services,
+    promptQueue: pLimit(1),
+    albumReadQueue: pLimit(1),
+    libraryReadQueue: pLimit(1),
+    queuedLibraryRead: null,
+    ownWriteAssetIds: new Set(),
+  };
+}

@@ -1,0 +1,66 @@
+import type { Album } from '../../domain/asset';
+import { selectPermissionStatus } from '../library/librarySelectors';
+import { selectExcludedAlbumIds } from '../settings/exclusionSelectors';
+import type { AppThunk } from '../types';
+import { selectAlbumContents, selectAlbumRevision } from './albumSelectors';
+import { albumLoaded, type AlbumContents } from './albumsSlice';
+
+export type AlbumListResult =
+  { status: 'ready'; albums: Album[] } | { status: 'restricted' | 'failed' };
+
+function checkAlbumsRestricted(): AppThunk<boolean> {
+  return (_dispatch, getState, { photoLibrary }) =>
+    selectPermissionStatus(getState()) === 'limited' &&
+    !photoLibrary.capabilities.listsAlbumsUnderLimitedAccess;
+}
+
+export function listAlbums(): AppThunk<Promise<AlbumListResult>> {
+  return async (dispatch, _getState, { photoLibrary }) => {
+    if (dispatch(checkAlbumsRestricted())) return { status: 'restricted' };
+    try {
+      return { status: 'ready', albums: await photoLibrary.getAlbums() };
+    } catch {
+      return { status: 'failed' };
+    }
+  };
+}
+
+function readAlbum(albumId: string): AppThunk<Promise<Omit<AlbumContents, 'revision'>>> {
+  return async (dispatch, getState, { photoLibrary }) => {
+    // The last known members keep an excluded album hidden while it cannot be read.
+    const knownAssetIds = selectAlbumContents(getState(), albumId)?.assetIds ?? [];
+    if (dispatch(checkAlbumsRestricted())) return { status: 'restricted', assetIds: knownAssetIds };
+    try {
+      const assetIds = await photoLibrary.getAlbumAssetIds(albumId);
+      return assetIds ? { status: 'ready', assetIds } : { status: 'missing', assetIds: [] };
+    } catch {
+      return { status: 'failed', assetIds: knownAssetIds };
+    }
+  };
+}
+
+/** Reads the album's members unless they are current. `signal` cancels a read that still waits. */
+export function loadAlbum(albumId: string, signal?: AbortSignal): AppThunk<Promise<void>> {
+  return (dispatch, getState, { albumReadQueue }) =>
+    albumReadQueue(async () => {
+      const revision = selectAlbumRevision(getState());
+      const contents = selectAlbumContents(getState(), albumId);
+      const isCurrent = contents?.revision === revision && contents.status !== 'failed';
+      if (isCurrent || signal?.aborted) return;
+
+      const result = await dispatch(readAlbum(albumId));
+      dispatch(albumLoaded({ albumId, contents: { ...result, revision } }));
+    });
+}
+
+/** Rejects if an excluded album cannot be read, since its assets would otherwise be shown. */
+export function loadExcludedAlbums(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    for (const albumId of selectExcludedAlbumIds(getState())) {
+      await dispatch(loadAlbum(albumId));
+      if (selectAlbumContents(getState(), albumId)?.status === 'failed') {
+        throw new Error(`Reading the excluded album with albumId=${albumId} failed.`);
+      }
+    }
+  };
+}

@@ -1,0 +1,94 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { INITIAL_DECK_COUNTS, normalizeDeckName, type Deck } from '../../domain/deck';
+import {
+  assetsRescued,
+  assetSwiped,
+  historyReset,
+  storedStateLoaded,
+  swipeUndone,
+  type Swipe,
+} from '../actions';
+import { settingsChanged } from '../settings/settingsSlice';
+import { swipeSessionOpened } from '../swipeSession/swipeSessionSlice';
+
+const initialState: Deck[] = [];
+
+function findDeck(decks: Deck[], deckId: string | null): Deck | undefined {
+  return decks.find((deck) => deck.id === deckId);
+}
+
+function countSwipes(
+  decks: Deck[],
+  swipe: Pick<Swipe, 'deckId' | 'direction'>,
+  delta: number,
+): void {
+  const deck = findDeck(decks, swipe.deckId);
+  if (!deck) return;
+  const countKeys = [
+    'cursor',
+    swipe.direction === 'left' ? 'letGoCount' : 'keptCount',
+    ...(swipe.direction === 'up' ? (['favoritedCount'] as const) : []),
+  ] as const;
+  // After a crash in mid-write, a count can be one behind the decisions.
+  for (const key of countKeys) deck[key] = Math.max(deck[key] + delta, 0);
+}
+
+/** Anniversary decks of earlier dates can no longer be opened, and would pile up daily. */
+function isExpired(deck: Deck, newDeck: Deck): boolean {
+  return (
+    deck.filter.type === 'anniversary' &&
+    newDeck.filter.type === 'anniversary' &&
+    deck.filter.date !== newDeck.filter.date
+  );
+}
+
+const decksSlice = createSlice({
+  name: 'decks',
+  initialState,
+  reducers: {
+    deckCreated(decks, { payload }: PayloadAction<{ deck: Deck; replacedDeckId?: string }>) {
+      const { deck: newDeck, replacedDeckId } = payload;
+      const otherDecks = decks.filter(
+        (deck) => deck.id !== replacedDeckId && !isExpired(deck, newDeck),
+      );
+      return [...otherDecks, newDeck];
+    },
+    deckRenamed(decks, { payload }: PayloadAction<{ deckId: string; name: string }>) {
+      const deck = findDeck(decks, payload.deckId);
+      if (deck) deck.name = normalizeDeckName(payload.name);
+    },
+    deckDeleted(decks, { payload: deckId }: PayloadAction<string>) {
+      return decks.filter((deck) => deck.id !== deckId);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(storedStateLoaded, (_decks, { payload }) => payload.stored.decks)
+      .addCase(swipeSessionOpened, (decks, { payload }) => {
+        const deck = findDeck(decks, payload.deckId);
+        if (deck) deck.lastOpenedAt = payload.openedAt;
+      })
+      .addCase(assetSwiped, (decks, { payload }) => countSwipes(decks, payload.swipe, 1))
+      .addCase(swipeUndone, (decks, { payload }) => countSwipes(decks, payload.swipe, -1))
+      .addCase(assetsRescued, (decks, { payload }) => {
+        const countsByDeckId = new Map<string, number>();
+        for (const { decision } of payload.entries) {
+          if (decision.deckId === null || decision.isComparison) continue;
+          countsByDeckId.set(decision.deckId, (countsByDeckId.get(decision.deckId) ?? 0) + 1);
+        }
+        countsByDeckId.forEach((count, deckId) =>
+          countSwipes(decks, { deckId, direction: 'left' }, -count),
+        );
+      })
+      .addCase(historyReset, (decks) => decks.map((deck) => ({ ...deck, ...INITIAL_DECK_COUNTS })))
+      .addCase(settingsChanged, (decks, { payload: { hideSwipedInShuffle } }) => {
+        const shuffleDeck = decks.find((deck) => deck.filter.type === 'shuffle');
+        if (shuffleDeck && hideSwipedInShuffle !== undefined) {
+          shuffleDeck.includeSwiped = !hideSwipedInShuffle;
+        }
+      }),
+});
+
+export const { deckCreated, deckRenamed, deckDeleted } = decksSlice.actions;
+export const decksReducer = decksSlice.reducer;

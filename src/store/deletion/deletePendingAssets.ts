@@ -1,0 +1,88 @@
+import { splitIntoChunks } from '../../domain/chunk';
+import type { PendingEntry } from '../../domain/pendingAssets';
+import { sumEstimatedBytes, type AssetSummary } from '../../domain/sizeEstimate';
+import { MAX_DELETION_BATCH_SIZE } from '../../services/PhotoLibrary';
+import { assetsDeleted } from '../actions';
+import { findPendingEntries } from '../decisions/decisionSelectors';
+import { selectIndex } from '../library/librarySelectors';
+import { refreshLibrary } from '../library/refreshLibrary';
+import type { AppThunk } from '../types';
+import { deletionFinished, deletionStarted, selectIsDeleting } from './deletionSlice';
+
+export interface DeletionResult {
+  deleted: AssetSummary;
+  /** False after a cancel, which is not a failure. */
+  hasFailed: boolean;
+}
+
+interface BatchResult {
+  confirmedEntries: PendingEntry[];
+  hasFailed: boolean;
+}
+
+const NOTHING_DELETED: AssetSummary = { count: 0, estimatedBytes: 0 };
+
+/** The only caller of the device deletion. A cancel or a failure stops the remaining batches. */
+function deleteInBatches(assetIds: readonly string[]): AppThunk<Promise<BatchResult>> {
+  return async (_dispatch, getState, { photoLibrary, promptQueue }) => {
+    const confirmedEntries: PendingEntry[] = [];
+
+    async function deleteBatch(batchIds: readonly string[]): Promise<'confirmed' | 'cancelled'> {
+      // Checked again, because the state can change while an earlier prompt is open.
+      const entries = findPendingEntries(getState(), batchIds);
+      if (entries.length === 0) return 'confirmed';
+      const outcome = await photoLibrary.deleteAssets(entries.map(({ asset }) => asset.id));
+      if (outcome === 'confirmed') confirmedEntries.push(...entries);
+      return outcome;
+    }
+
+    try {
+      const listedIds = findPendingEntries(getState(), assetIds).map(({ asset }) => asset.id);
+      for (const batchIds of splitIntoChunks(listedIds, MAX_DELETION_BATCH_SIZE)) {
+        if ((await promptQueue(deleteBatch, batchIds)) === 'cancelled') break;
+      }
+      return { confirmedEntries, hasFailed: false };
+    } catch {
+      return { confirmedEntries, hasFailed: true };
+    }
+  };
+}
+
+function deleteAndVerify(assetIds: readonly string[]): AppThunk<Promise<DeletionResult>> {
+  return async (dispatch, getState) => {
+    // The index may be stale: an id can have vanished, or can name another photo by now.
+    if (!(await dispatch(refreshLibrary()))) return { deleted: NOTHING_DELETED, hasFailed: true };
+
+    const { confirmedEntries, hasFailed } = await dispatch(deleteInBatches(assetIds));
+    if (confirmedEntries.length === 0 && !hasFailed) return { deleted: NOTHING_DELETED, hasFailed };
+
+    // The device can report success and keep an asset, so only a new read counts as proof.
+    if (!(await dispatch(refreshLibrary()))) return { deleted: NOTHING_DELETED, hasFailed: true };
+    const index = selectIndex(getState());
+    const entries = confirmedEntries.filter(({ asset }) => !index?.getAsset(asset.id));
+    dispatch(assetsDeleted({ entries, resolvedAt: new Date().toISOString() }));
+
+    return {
+      deleted: {
+        count: entries.length,
+        estimatedBytes: sumEstimatedBytes(entries.map(({ asset }) => asset)),
+      },
+      hasFailed: hasFailed || entries.length < confirmedEntries.length,
+    };
+  };
+}
+
+/** Deletes the members of `assetIds` that Review lists. Does nothing while a deletion runs. */
+export function deletePendingAssets(
+  assetIds: readonly string[],
+): AppThunk<Promise<DeletionResult>> {
+  return async (dispatch, getState) => {
+    if (selectIsDeleting(getState())) return { deleted: NOTHING_DELETED, hasFailed: false };
+    dispatch(deletionStarted());
+    try {
+      return await dispatch(deleteAndVerify(assetIds));
+    } finally {
+      dispatch(deletionFinished());
+    }
+  };
+}

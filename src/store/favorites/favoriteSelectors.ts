@@ -1,0 +1,83 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { compareByCaptureTime } from '../../domain/captureTime';
+import { sortNewestFirst } from '../../domain/deckOrder';
+import type { FavoriteEvent } from '../../domain/favoriteEvent';
+import { NO_ASSETS, selectIndex } from '../library/librarySelectors';
+import type { RootState } from '../types';
+
+/** The last value known to be on the device. */
+export function selectDeviceFavorite(state: RootState, assetId: string): boolean {
+  const indexedValue = selectIndex(state)?.getAsset(assetId)?.isFavorite ?? false;
+  return state.favorites.synced[assetId]?.value ?? indexedValue;
+}
+
+export const selectIsFavorite = (state: RootState, assetId: string): boolean =>
+  state.favorites.unsynced[assetId]?.value ?? selectDeviceFavorite(state, assetId);
+
+const selectIndexedFavorites = createSelector(
+  [selectIndex],
+  (index) => index?.assets.filter((asset) => asset.isFavorite) ?? NO_ASSETS,
+);
+
+/** The listed assets whose shown flag differs from their flag in the index. */
+const selectToggledAssets = createSelector(
+  [selectIndex, (state: RootState) => state.favorites],
+  (index, { synced, unsynced }) =>
+    Object.values({ ...synced, ...unsynced }).flatMap(({ assetId, value }) => {
+      const asset = index?.getAsset(assetId);
+      return asset && asset.isFavorite !== value ? asset : [];
+    }),
+);
+
+/** Null while the index loads. */
+export const selectFavoriteCount = createSelector(
+  [selectIndex, selectIndexedFavorites, selectToggledAssets],
+  (index, indexedFavorites, toggledAssets) =>
+    index &&
+    toggledAssets.reduce(
+      (count, asset) => count + (asset.isFavorite ? -1 : 1),
+      indexedFavorites.length,
+    ),
+);
+
+/** Oldest first. */
+export const selectFavoriteAssets = createSelector(
+  [selectIndexedFavorites, selectToggledAssets],
+  (indexedFavorites, toggledAssets) => {
+    if (toggledAssets.length === 0) return indexedFavorites;
+    const toggledIds = new Set(toggledAssets.map((asset) => asset.id));
+    return indexedFavorites
+      .filter((asset) => !toggledIds.has(asset.id))
+      .concat(toggledAssets.filter((asset) => !asset.isFavorite))
+      .sort(compareByCaptureTime);
+  },
+);
+
+export const selectNewestFavoriteAssets = createSelector([selectFavoriteAssets], sortNewestFirst);
+
+/** Under limited access, events of unlisted assets wait without being written or counted. */
+const selectListedUnsyncedEvents = createSelector(
+  [selectIndex, (state: RootState) => state.favorites.unsynced],
+  (index, unsynced) =>
+    Object.values(unsynced).filter((event) =>
+      index?.getVerifiedAsset(event.assetId, event.fingerprint),
+    ),
+);
+
+export const selectNextQueuedEvent = (state: RootState): FavoriteEvent | undefined =>
+  selectListedUnsyncedEvents(state).find((event) => event.status === 'queued');
+
+/** The changes that failed or were refused. */
+export const selectUnsyncedFavoriteCount = (state: RootState): number =>
+  selectListedUnsyncedEvents(state).filter((event) => event.status !== 'queued').length;
+
+/** The next write would be the first one, so a system prompt for it needs explaining. */
+export function selectIsFirstFavoriteWriteQueued(state: RootState): boolean {
+  const event = selectNextQueuedEvent(state);
+  return (
+    !state.settings.hasSeenFavoritePromptNotice &&
+    event !== undefined &&
+    event.value !== selectDeviceFavorite(state, event.assetId)
+  );
+}

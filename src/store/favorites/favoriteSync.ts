@@ -1,0 +1,62 @@
+import type { FavoriteEvent } from '../../domain/favoriteEvent';
+import { noticeShown } from '../notices/noticeSlice';
+import type { ThunkContext } from '../ThunkContext';
+import type { AppThunk, RootState, StartListening } from '../types';
+import {
+  selectDeviceFavorite,
+  selectIsFirstFavoriteWriteQueued,
+  selectNextQueuedEvent,
+} from './favoriteSelectors';
+import {
+  favoriteWriteFailed,
+  favoriteWriteRefused,
+  favoriteWriteSkipped,
+  favoriteWritten,
+} from './favoritesSlice';
+
+function writeFavorite(event: FavoriteEvent): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { photoLibrary, promptQueue, ownWriteAssetIds }) => {
+    ownWriteAssetIds.add(event.assetId);
+    try {
+      const outcome = await promptQueue(() => photoLibrary.setFavorite(event.assetId, event.value));
+      dispatch(outcome === 'written' ? favoriteWritten(event) : favoriteWriteRefused());
+    } catch {
+      ownWriteAssetIds.delete(event.assetId);
+      dispatch(favoriteWriteFailed(event));
+      dispatch(noticeShown({ type: 'favoriteWriteFailed' }));
+    }
+  };
+}
+
+function syncEvent(event: FavoriteEvent): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (event.value === selectDeviceFavorite(getState(), event.assetId)) {
+      dispatch(favoriteWriteSkipped(event));
+    } else if (getState().swipeSession?.hasRefusedFavoriteWrite) {
+      dispatch(favoriteWriteRefused());
+    } else {
+      await dispatch(writeFavorite(event));
+    }
+  };
+}
+
+/** Writes queued favourite events to the device, one at a time. */
+export function startFavoriteSync(startListening: StartListening, context: ThunkContext): void {
+  function getNextEvent(state: RootState): FavoriteEvent | undefined {
+    const isWaitingForNotice =
+      context.photoLibrary.capabilities.promptsOnFavoriteWrite &&
+      selectIsFirstFavoriteWriteQueued(state);
+    return isWaitingForNotice ? undefined : selectNextQueuedEvent(state);
+  }
+
+  startListening({
+    predicate: (_action, state) => getNextEvent(state) !== undefined,
+    async effect(_action, { dispatch, getState, subscribe, unsubscribe }) {
+      unsubscribe();
+      for (let event = getNextEvent(getState()); event; event = getNextEvent(getState())) {
+        await dispatch(syncEvent(event));
+      }
+      subscribe();
+    },
+  });
+}
