@@ -1,7 +1,7 @@
 import type { AssetMetadata } from '../../src/domain/asset';
 import type { LibraryContents } from './MediaManifest';
-import { createRandom, hashString } from './random';
-import { ALBUM_TITLES, FORMATS, SAMPLE_DIRECTORY_URI } from './sampleCatalog';
+import { hashString, Random } from './random';
+import { ALBUM_TITLES, FORMATS, SAMPLE_DIRECTORY_URI, type Format } from './sampleCatalog';
 import {
   createBurstShots,
   createCoverShots,
@@ -17,6 +17,17 @@ const ANNIVERSARY_YEAR_OFFSETS = [1, 3, 4, 8, 12];
 const BURST_YEAR_OFFSET = 4;
 const RECENT_DAY_OFFSETS = [2, 4, 5];
 const NUMBERED_ALBUM_SIZE = 12;
+
+const PHOTO_FILE_TYPE = { extension: 'HEIC', uuidSuffix: '-91C4-4E7A-B2D8-5A3B1E0C7D42' };
+const VIDEO_FILE_TYPE = { extension: 'MOV', uuidSuffix: '-3F60-4B19-8C57-E94D02A6F1B3' };
+const FILE_TYPES: Record<Format, typeof PHOTO_FILE_TYPE> = {
+  portrait: PHOTO_FILE_TYPE,
+  landscape: PHOTO_FILE_TYPE,
+  panorama: PHOTO_FILE_TYPE,
+  screenshot: { extension: 'PNG', uuidSuffix: '-D825-47F3-A16E-7C08B5493E2A' },
+  portraitVideo: VIDEO_FILE_TYPE,
+  landscapeVideo: VIDEO_FILE_TYPE,
+};
 
 /** Shots whose dates follow `today`, so that every date-based feature has content. */
 function* generateRelativeShots(today: Date): Generator<Shot> {
@@ -51,7 +62,7 @@ function* generateHistoryShots(today: Date): Generator<Shot> {
 
   for (let passIndex = 0; ; passIndex++) {
     for (const monthIndex of monthIndexes) {
-      const random = createRandom(`${monthIndex}/${passIndex}`);
+      const random = new Random(`${monthIndex}/${passIndex}`);
       const day = new Date(Math.floor(monthIndex / 12), monthIndex % 12, random.getInteger(1, 28));
       yield* createDayShots(day, monthIndex + passIndex);
       if (random.getBoolean(0.05)) yield* createBurstShots(day);
@@ -67,54 +78,31 @@ function* generateShots(today: Date): Generator<Shot> {
 
 /** The first `count` shots with distinct times, newest first. */
 function collectShots(today: Date, count: number): Shot[] {
-  const shotsByTime = new Map<number | null, Shot>();
+  const shotsByTime = new Map<number, Shot>();
   for (const shot of generateShots(today)) {
     if (shotsByTime.size >= count) break;
-    if (!shotsByTime.has(shot.time)) shotsByTime.set(shot.time, shot);
+    if (!shotsByTime.has(shot.timeSeconds)) shotsByTime.set(shot.timeSeconds, shot);
   }
-  return [...shotsByTime.values()].sort((first, second) => (second.time ?? 0) - (first.time ?? 0));
+  return [...shotsByTime.values()].sort((first, second) => second.timeSeconds - first.timeSeconds);
 }
 
-function formatHex(value: number, digitCount: number): string {
-  return value.toString(16).toUpperCase().padStart(digitCount, '0');
-}
-
-/** The id encodes the time and the picture, so it can never name an asset with other values. */
-function createAsset({ uri, format, time, subtype, durationMs }: Shot): AssetMetadata {
-  const hash = hashString(`${time}${uri}`);
-  const timeHex = formatHex(time ?? 0, 12);
-  const uuid = `${formatHex(hash, 8)}-${timeHex.slice(0, 4)}-${timeHex.slice(4, 8)}-${timeHex.slice(8)}-5A3B1E0C7D42`;
-  const photoExtension = subtype === 'screenshot' ? 'PNG' : 'HEIC';
+/** The id encodes everything that the filename and the creation time are derived from. */
+function createAsset({ uri, format, timeSeconds, subtype, durationMs }: Shot): AssetMetadata {
+  const { extension, uuidSuffix } = FILE_TYPES[format];
+  const uuid = timeSeconds.toString(16).toUpperCase().padStart(8, '0') + uuidSuffix;
+  const time = timeSeconds === 0 ? null : timeSeconds * 1000;
   return {
     id: `ph://${uuid}/L0/001`,
     uri,
-    filename: `IMG_${1000 + (hash % 9000)}.${durationMs ? 'MOV' : photoExtension}`,
-    mediaType: durationMs ? 'video' : 'photo',
-    subtype: subtype ?? null,
+    filename: `IMG_${1000 + (timeSeconds % 9000)}.${extension}`,
+    mediaType: durationMs > 0 ? 'video' : 'photo',
+    subtype,
     width: FORMATS[format].width,
     height: FORMATS[format].height,
-    durationMs: durationMs ?? 0,
+    durationMs,
     creationTime: time,
     modificationTime: time,
     isFavorite: false,
-  };
-}
-
-/** Albums beyond the titled ones hold a run of consecutive assets. */
-function createAlbum(
-  albumIndex: number,
-  shots: Shot[],
-  assets: AssetMetadata[],
-): LibraryContents['albums'][number] {
-  const title = ALBUM_TITLES[albumIndex];
-  const startIndex = hashString(`${albumIndex}`) % assets.length;
-  const albumAssets = title
-    ? assets.filter((_, index) => shots[index]?.album === title)
-    : assets.slice(startIndex, startIndex + NUMBERED_ALBUM_SIZE);
-  return {
-    id: `album-${albumIndex + 1}`,
-    title: title ?? `Trip ${albumIndex + 1 - ALBUM_TITLES.length}`,
-    assetIds: albumAssets.map((asset) => asset.id),
   };
 }
 
@@ -128,11 +116,25 @@ export function createSampleLibrary({
   assetCount?: number;
   albumCount?: number;
 }): LibraryContents {
-  const shots = collectShots(today, assetCount);
-  const assets = shots.map(createAsset);
-  const albums = Array.from({ length: albumCount }, (_, albumIndex) =>
-    createAlbum(albumIndex, shots, assets),
-  );
+  const idsByAlbumTitle = new Map(ALBUM_TITLES.map((title) => [title, [] as string[]]));
+  const assets = collectShots(today, assetCount).map((shot) => {
+    const asset = createAsset(shot);
+    if (shot.album) idsByAlbumTitle.get(shot.album)?.push(asset.id);
+    return asset;
+  });
+
+  const albums = Array.from({ length: albumCount }, (_, albumIndex) => {
+    const id = `album-${albumIndex + 1}`;
+    const title = ALBUM_TITLES[albumIndex];
+    if (title) return { id, title, assetIds: idsByAlbumTitle.get(title) ?? [] };
+
+    const startIndex = hashString(id) % assets.length;
+    return {
+      id,
+      title: `Trip ${albumIndex + 1 - ALBUM_TITLES.length}`,
+      assetIds: assets.slice(startIndex, startIndex + NUMBERED_ALBUM_SIZE).map((asset) => asset.id),
+    };
+  });
   return { assets, albums };
 }
 

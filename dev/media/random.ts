@@ -1,14 +1,6 @@
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
-
-export interface Random {
-  /** From `minimum` inclusive to `maximum` exclusive. */
-  getFloat(minimum: number, maximum: number): number;
-  /** From `minimum` to `maximum`, both inclusive. */
-  getInteger(minimum: number, maximum: number): number;
-  getBoolean(probability: number): boolean;
-  getItem<Item>(items: readonly Item[]): Item;
-}
+import type { RandomGenerator } from 'pure-rand/types/RandomGenerator';
 
 /** Unsigned 32-bit FNV-1a with a final mix, so that similar keys give unrelated values. */
 export function hashString(key: string): number {
@@ -26,19 +18,30 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
   return item;
 }
 
-export function createRandom(seed: string): Random {
-  const generator = xoroshiro128plus(hashString(seed));
-  // The generator's first outputs are barely mixed.
-  for (let count = 0; count < 4; count++) generator.next();
+export class Random {
+  private readonly generator: RandomGenerator;
 
-  const getFloat: Random['getFloat'] = (minimum, maximum) =>
-    minimum + uniformFloat32(generator) * (maximum - minimum);
-  const getInteger: Random['getInteger'] = (minimum, maximum) =>
-    Math.floor(getFloat(minimum, maximum + 1));
-  return {
-    getFloat,
-    getInteger,
-    getBoolean: (probability) => getFloat(0, 1) < probability,
-    getItem: (items) => getCyclicItem(items, getInteger(0, items.length - 1)),
-  };
+  constructor(seed: string) {
+    this.generator = xoroshiro128plus(hashString(seed));
+    // The generator's first outputs are barely mixed.
+    for (let count = 0; count < 4; count++) this.generator.next();
+  }
+
+  /** From `minimum` inclusive to `maximum` exclusive. */
+  getFloat(minimum: number, maximum: number): number {
+    return minimum + uniformFloat32(this.generator) * (maximum - minimum);
+  }
+
+  /** From `minimum` to `maximum`, both inclusive. */
+  getInteger(minimum: number, maximum: number): number {
+    return Math.floor(this.getFloat(minimum, maximum + 1));
+  }
+
+  getBoolean(probability: number): boolean {
+    return this.getFloat(0, 1) < probability;
+  }
+
+  getItem<Item>(items: readonly Item[]): Item {
+    return getCyclicItem(items, this.getInteger(0, items.length - 1));
+  }
 }

@@ -95,6 +95,28 @@ export const FORMATS = {
 
 export type Format = keyof typeof FORMATS;
 
+/** Every scene has a portrait picture. Only these have a landscape one, to bound the render time. */
+export const LANDSCAPE_FORMAT_SCENES: SceneName[] = [
+  'aerialShore',
+  'amberRidges',
+  'blueRidges',
+  'bridgeFog',
+  'cactusSunset',
+  'citySunset',
+  'cosmos',
+  'desertRoad',
+  'frostySunrise',
+  'fullMoon',
+  'goldenDunes',
+  'greenHills',
+  'mistyPines',
+  'moonlitSea',
+  'nightDunes',
+  'regatta',
+  'snowyCabin',
+  'starTrails',
+];
+
 export const PANORAMA_SCENES: SceneName[] = ['alpenglow', 'cityNight', 'goldenDunes', 'blueRidges'];
 
 export const BURST_SCENES: SceneName[] = ['catWindow', 'lighthouseDusk', 'canalHouses', 'coffee'];

@@ -1,0 +1,177 @@
+import { createCabin } from '../drawing/buildings';
+import { positionLayer, type Layer } from '../drawing/Canvas';
+import { createTent } from '../drawing/objects';
+import {
+  createAurora,
+  createBirds,
+  createClouds,
+  createGlow,
+  createGradient,
+  createMilkyWay,
+  createMoon,
+  createParticles,
+  createStars,
+  createStarTrails,
+  createSun,
+} from '../drawing/sky';
+import { createCliffs, createDunes, createPeaks, createRidges } from '../drawing/terrain';
+import { createPine, createTrunks } from '../drawing/trees';
+import { createReflection } from '../drawing/water';
+
+const SNOWFALL = createParticles('#ffffff', 380, [1, 4.2], [0, 1000]);
+
+export const WINTER_AND_NIGHT_SCENES = {
+  snowyCabin: [
+    createGradient(['#14245c', '#4464ac', '#c4b4d8'], [0, 620]),
+    createPeaks({ baseline: 660, height: 360, colors: ['#dce0f8', '#5468ac', '#7484c0'] }),
+    createRidges({
+      range: [650, 740],
+      count: 2,
+      colors: ['#44589c', '#1c2c5c'],
+      hazeColor: '#8c9cd0',
+      amplitude: 12,
+      pineHeight: 170,
+    }),
+    createRidges({
+      range: [770, 910],
+      count: 2,
+      colors: ['#c4d0f4', '#8ca0dc'],
+      hazeColor: '#7c90d0',
+      amplitude: 12,
+      roughness: 0.15,
+    }),
+    positionLayer(0.54, 820, 1.2, createCabin()),
+    createPine(0.1, 960, 480, '#101c44'),
+    createPine(0.93, 930, 360, '#14244c'),
+    SNOWFALL,
+  ],
+  snowPeaks: [
+    createGradient(['#0c48a8', '#4c9ce8', '#d8ecfc'], [0, 680]),
+    createSun(0.16, 140, 22, '#e4f4ff'),
+    createPeaks({ baseline: 740, height: 520, colors: ['#ffffff', '#5c84c4', '#c4dcf4'] }),
+    createGradient(['#dceafa00', '#dceafa', '#dceafa'], [660, 800]),
+    createClouds('#ffffff', [520, 820], 3),
+    createDunes(740, '#ffffff', '#8cb0e4', '#e4f0fc'),
+    createPine(0.14, 940, 230, '#143850'),
+    createPine(0.26, 960, 160, '#1c4860'),
+  ],
+  winterForest: [
+    createGradient(['#a4c4e4', '#f8f4f0'], [0, 700]),
+    createTrunks([680, 900], '#d0dcec', '#2c3854'),
+    createRidges({
+      range: [700, 890],
+      count: 3,
+      colors: ['#f4f4fc', '#c4d4f0'],
+      hazeColor: '#a8c0e8',
+      amplitude: 9,
+      roughness: 0.2,
+    }),
+    createSun(0.5, 470, 20, '#ffe8c8'),
+    SNOWFALL,
+  ],
+  frostySunrise: [
+    createGradient(['#8ca4dc', '#f4c4d4', '#ffe8c4'], [0, 560]),
+    createClouds('#fff0e8', [60, 400]),
+    createSun(0.64, 470, 40, '#ffd0a0'),
+    createRidges({
+      range: [550, 670],
+      count: 3,
+      colors: ['#dcbcd4', '#7c80b8'],
+      hazeColor: '#fce4e0',
+      amplitude: 14,
+      pineHeight: 120,
+    }),
+    createRidges({
+      range: [710, 900],
+      count: 3,
+      colors: ['#fff0ec', '#c4c8f0'],
+      hazeColor: '#b0b0e4',
+      amplitude: 18,
+      roughness: 0.15,
+    }),
+    createPine(0.2, 940, 440, '#3c4480'),
+    createPine(0.36, 900, 240, '#545c9c'),
+  ],
+  auroraLake: [
+    createReflection(700, '#031424', [
+      createGradient(['#060a2c', '#082848', '#0c5460'], [0, 700]),
+      createStars(640),
+      createAurora('#44f0c8', '#a84cf0', 260),
+      createAurora('#5cffa0', '#28b4d8', 440),
+      createPeaks({ baseline: 700, height: 210, colors: ['#9cdcd8', '#14344c', '#0c2438'] }),
+      createRidges({
+        range: [690, 698],
+        count: 2,
+        colors: ['#082030', '#04121c'],
+        hazeColor: '#082030',
+        amplitude: 3,
+        pineHeight: 56,
+      }),
+    ]),
+  ],
+  auroraSnow: [
+    createGradient(['#10082c', '#281858', '#28507c'], [0, 760]),
+    createStars(700),
+    createAurora('#ff6cc4', '#6c4cf0', 300),
+    createAurora('#6cf8d8', '#d04cf0', 520),
+    createRidges({
+      range: [740, 790],
+      count: 2,
+      colors: ['#203464', '#101840'],
+      hazeColor: '#34548c',
+      amplitude: 12,
+      pineHeight: 120,
+    }),
+    createRidges({
+      range: [820, 930],
+      count: 2,
+      colors: ['#8cb4dc', '#4c5ca4'],
+      hazeColor: '#4c5ca4',
+      amplitude: 12,
+      roughness: 0.15,
+    }),
+    positionLayer(0.36, 860, 0.6, createCabin()),
+    createPine(0.86, 980, 460, '#080c28'),
+  ],
+  milkyWayCamp: [
+    createGradient(['#04061c', '#141848', '#54407c'], [0, 800]),
+    createMilkyWay(),
+    createStars(780, 600),
+    createGlow(0.3, 800, 380, '#f09c74'),
+    createRidges({
+      range: [770, 880],
+      count: 3,
+      colors: ['#30285c', '#080818'],
+      hazeColor: '#403068',
+      amplitude: 16,
+      pineHeight: 130,
+    }),
+    positionLayer(0.56, 930, 0.95, createTent()),
+  ],
+  starTrails: [
+    createGradient(['#060c2c', '#123468', '#e8946c'], [0, 940]),
+    createStarTrails(0.56, 330),
+    createCliffs(930, 300, ['#2c1428', '#140c1c'], 6),
+    createRidges({
+      range: [900, 950],
+      count: 2,
+      colors: ['#140c1c', '#0a0612'],
+      hazeColor: '#140c1c',
+      amplitude: 8,
+    }),
+  ],
+  fullMoon: [
+    createGradient(['#081434', '#1c4470', '#4c84a0'], [0, 720]),
+    createStars(500, 220),
+    createMoon(0.5, 420, 180),
+    createClouds('#5c84ac', [440, 700]),
+    createRidges({
+      range: [680, 980],
+      count: 4,
+      colors: ['#34608c', '#040c1c'],
+      hazeColor: '#6c9cb8',
+      pineHeight: 320,
+    }),
+    createBirds(0.54, 370, '#142848'),
+  ],
+} satisfies Record<string, Layer[]>;
