@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '../../services/Services';
-import { FORMAT_VERSION, VERSION_KEY } from './storageFormat';
+import { FORMAT_VERSION, STORAGE_KEYS, VERSION_KEY } from './storageFormat';
 
 /** Writes values in order, one batch at a time. A key stays dirty until its write succeeds. */
 export class WriteQueue {
@@ -8,7 +8,7 @@ export class WriteQueue {
 
   constructor(private readonly storage: KeyValueStorage) {}
 
-  /** `value` must be immutable, because it is serialised when its turn comes. */
+  /** `key` is one of `STORAGE_KEYS`. `value` must be immutable, because it is serialised later. */
   enqueue(key: string, value: unknown): void {
     this.dirtyValues.set(key, value);
   }
@@ -25,11 +25,12 @@ export class WriteQueue {
   }
 
   private async writeBatch(): Promise<void> {
-    const batch = this.dirtyValues;
+    const batch = this.dirtyValues.set(VERSION_KEY, FORMAT_VERSION);
     this.dirtyValues = new Map();
-    const entries = [[VERSION_KEY, FORMAT_VERSION] as const, ...batch].map(
-      ([key, value]): [string, string] => [key, JSON.stringify(value)],
-    );
+    const entries = STORAGE_KEYS.filter((key) => batch.has(key)).map((key): [string, string] => [
+      key,
+      JSON.stringify(batch.get(key)),
+    ]);
     try {
       await this.storage.multiSet(entries).catch(() => this.storage.multiSet(entries));
     } catch (error) {

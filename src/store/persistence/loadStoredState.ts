@@ -1,3 +1,4 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { DEFAULT_SETTINGS } from '../../domain/settings';
@@ -5,13 +6,14 @@ import { INITIAL_STATS } from '../../domain/stats';
 import type { KeyValueStorage } from '../../services/Services';
 import { storedStateLoaded } from '../actions';
 import type { AppThunk } from '../types';
-import { storageLoadFailed, storageLoadStarted } from './persistenceSlice';
+import { selectStorageStatus, storageLoadFailed, storageLoadStarted } from './persistenceSlice';
 import {
-  COLLECTION_NAMES,
+  FAVORITE_SHARD_KEYS,
   FORMAT_VERSION,
   getBackupKey,
   getCollectionKey,
   SHARD_KEYS,
+  STORAGE_KEYS,
   VERSION_KEY,
   type StoredState,
 } from './storageFormat';
@@ -51,7 +53,11 @@ function parseEntries(jsonByKey: ReadonlyMap<string, string | null>): ParseResul
   const stored: StoredState = {
     decisions: SHARD_KEYS.map((key) => parseValue(key, shardSchema, {})),
     decks: parseValue(getCollectionKey('decks'), decksSchema, []),
-    favoriteEvents: parseValue(getCollectionKey('favoriteEvents'), favoriteEventsSchema, {}),
+    favoriteEvents: Object.fromEntries(
+      FAVORITE_SHARD_KEYS.flatMap((key) =>
+        Object.entries(parseValue(key, favoriteEventsSchema, {})),
+      ),
+    ),
     settings: parseValue(getCollectionKey('settings'), settingsSchema, DEFAULT_SETTINGS),
     stats: parseValue(getCollectionKey('stats'), statsSchema, INITIAL_STATS),
   };
@@ -64,23 +70,29 @@ async function moveToBackupKeys(storage: KeyValueStorage, entries: Entry[]): Pro
   await storage.multiRemove(entries.map(([key]) => key));
 }
 
+/** Resolves to the action that reports the result. */
+async function readStoredState(storage: KeyValueStorage): Promise<UnknownAction> {
+  const { version, stored, unreadableEntries } = parseEntries(
+    new Map(await storage.multiGet(STORAGE_KEYS)),
+  );
+  if (version > FORMAT_VERSION) return storageLoadFailed('newerFormat');
+
+  const hasUnreadableData = unreadableEntries.length > 0;
+  if (hasUnreadableData) await moveToBackupKeys(storage, unreadableEntries);
+  return storedStateLoaded({ stored, hasUnreadableData });
+}
+
+/** Takes effect once. After that the state in memory is newer than the stored one. */
 export function loadStoredState(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { storage }) => {
+  return async (dispatch, getState, { storage }) => {
+    const isLoaded = (): boolean => selectStorageStatus(getState()) === 'ready';
+    if (isLoaded()) return;
+
     dispatch(storageLoadStarted());
-    try {
-      const keys = [VERSION_KEY, ...COLLECTION_NAMES.map(getCollectionKey), ...SHARD_KEYS];
-      const { version, stored, unreadableEntries } = parseEntries(
-        new Map(await storage.multiGet(keys)),
-      );
-      if (version > FORMAT_VERSION) {
-        dispatch(storageLoadFailed('newerFormat'));
-        return;
-      }
-      const hasUnreadableData = unreadableEntries.length > 0;
-      if (hasUnreadableData) await moveToBackupKeys(storage, unreadableEntries);
-      dispatch(storedStateLoaded({ stored, hasUnreadableData }));
-    } catch {
-      dispatch(storageLoadFailed('readFailed'));
-    }
+    const resultAction = await readStoredState(storage).catch(() =>
+      storageLoadFailed('readFailed'),
+    );
+    // A concurrent call may have finished during the read.
+    if (!isLoaded()) dispatch(resultAction);
   };
 }

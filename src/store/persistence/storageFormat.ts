@@ -14,16 +14,32 @@ export interface StoredState {
   stats: Stats;
 }
 
-export const COLLECTION_NAMES = ['decks', 'favoriteEvents', 'settings', 'stats'] as const;
+/** The collections that are stored whole, under one key each. */
+export const COLLECTION_NAMES = ['settings', 'decks', 'stats'] as const;
 
 export const VERSION_KEY = 'riffle/version';
 
-export const SHARD_KEYS: readonly string[] = Array.from({ length: SHARD_COUNT }, (_, shardIndex) =>
-  getShardKey(shardIndex),
-);
+const SHARD_INDEXES = Array.from({ length: SHARD_COUNT }, (_, shardIndex) => shardIndex);
+
+export const SHARD_KEYS: readonly string[] = SHARD_INDEXES.map(getShardKey);
+
+export const FAVORITE_SHARD_KEYS: readonly string[] = SHARD_INDEXES.map(getFavoriteShardKey);
+
+/** In write order: `multiSet` is not atomic on iOS, and counters may lag decisions but not lead. */
+export const STORAGE_KEYS: readonly string[] = [
+  VERSION_KEY,
+  ...SHARD_KEYS,
+  ...FAVORITE_SHARD_KEYS,
+  ...COLLECTION_NAMES.map(getCollectionKey),
+];
 
 export function getShardKey(shardIndex: number): string {
   return `riffle/decisions/${shardIndex}`;
+}
+
+/** Refused writes accumulate, and 7,000 events under one key would exceed Android's 2 MB. */
+export function getFavoriteShardKey(shardIndex: number): string {
+  return `riffle/favoriteEvents/${shardIndex}`;
 }
 
 export function getCollectionKey(name: (typeof COLLECTION_NAMES)[number]): string {
