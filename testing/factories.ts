@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import type { Asset, AssetMetadata } from '../src/domain/asset';
 import type { AssetIndex } from '../src/domain/AssetIndex';
 import { buildAssetIndex, createAsset } from '../src/domain/buildAssetIndex';
+import type { Decision } from '../src/domain/decision';
 
 /** Parses `yyyy-MM-ddTHH:mm[:ss.SSS]` in the current time zone. */
 export function parseLocalTime(dateTime: string): number {
@@ -57,6 +58,16 @@ export function createIndexedAsset(overrides: Partial<AssetMetadata> = {}): Asse
 
 export function createIndex(library: readonly AssetMetadata[]): Promise<AssetIndex> {
   return buildAssetIndex(library, Date.now(), async () => {});
+}
+
+export function createDecisionRecord(overrides: Partial<Decision> = {}): Decision {
+  return {
+    action: 'keep',
+    state: 'active',
+    deckId: null,
+    decidedAt: '2020-01-01T12:00:00.000Z',
+    ...overrides,
+  };
 }
 
 export function getIds(items: readonly { id: string }[]): string[] {

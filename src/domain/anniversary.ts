@@ -46,7 +46,9 @@ export function getAnniversaryYears(
 ): AnniversaryYear[] {
   const date = parseISO(isoDate);
   const years: AnniversaryYear[] = [];
-  for (let year = index.months[0]?.year ?? Infinity; year < date.getFullYear(); year++) {
+  // A week that starts in December reaches the assets of the following January.
+  const firstYear = (index.months[0]?.year ?? Infinity) - 1;
+  for (let year = firstYear; year < date.getFullYear(); year++) {
     const assets = index
       .getAssetsInInterval(getAnniversaryInterval(date, span, year))
       .filter((asset) => !isExcluded(asset));

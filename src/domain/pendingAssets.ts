@@ -2,6 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 
 import type { Asset } from './asset';
 import type { AssetIndex } from './AssetIndex';
+import { compareByCaptureTime } from './captureTime';
 import { toIsoDate, type IsoDate } from './dateRange';
 import { resolveDecision, type Decision } from './decision';
 import type { DecisionChange, DecisionShard, DecisionShards } from './decisionShards';
@@ -36,8 +37,11 @@ export function getPendingEntries(shard: DecisionShard, index: AssetIndex): Pend
   return entries;
 }
 
+/** The shots of a burst share one decision time, and stay in capture order. */
 export function compareByNewestDecision(first: PendingEntry, second: PendingEntry): number {
-  if (first.decision.decidedAt === second.decision.decidedAt) return 0;
+  if (first.decision.decidedAt === second.decision.decidedAt) {
+    return compareByCaptureTime(first.asset, second.asset);
+  }
   return first.decision.decidedAt > second.decision.decidedAt ? -1 : 1;
 }
 
