@@ -68,6 +68,12 @@ const selectListedUnsyncedEvents = createSelector(
 export const selectNextQueuedEvent = (state: RootState): FavoriteEvent | undefined =>
   selectListedUnsyncedEvents(state).find((event) => event.status === 'queued');
 
+/** An event of any status that needs no write, because the device has its value. */
+export const selectRedundantEvent = (state: RootState): FavoriteEvent | undefined =>
+  selectListedUnsyncedEvents(state).find(
+    (event) => event.value === selectDeviceFavorite(state, event.assetId),
+  );
+
 /** The changes that failed or were refused. */
 export const selectUnsyncedFavoriteCount = (state: RootState): number =>
   selectListedUnsyncedEvents(state).filter((event) => event.status !== 'queued').length;

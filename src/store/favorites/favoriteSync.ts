@@ -6,6 +6,7 @@ import {
   selectDeviceFavorite,
   selectIsFirstFavoriteWriteQueued,
   selectNextQueuedEvent,
+  selectRedundantEvent,
 } from './favoriteSelectors';
 import {
   favoriteWriteFailed,
@@ -46,17 +47,21 @@ export function startFavoriteSync(startListening: StartListening, context: Thunk
     const isWaitingForNotice =
       context.photoLibrary.capabilities.promptsOnFavoriteWrite &&
       selectIsFirstFavoriteWriteQueued(state);
-    return isWaitingForNotice ? undefined : selectNextQueuedEvent(state);
+    const queuedEvent = isWaitingForNotice ? undefined : selectNextQueuedEvent(state);
+    return queuedEvent ?? selectRedundantEvent(state);
   }
 
+  // The listener's own `unsubscribe` would not stop an enclosing dispatch from running it again.
+  let isSyncing = false;
+
   startListening({
-    predicate: (_action, state) => getNextEvent(state) !== undefined,
-    async effect(_action, { dispatch, getState, subscribe, unsubscribe }) {
-      unsubscribe();
+    predicate: (_action, state) => !isSyncing && getNextEvent(state) !== undefined,
+    async effect(_action, { dispatch, getState }) {
+      isSyncing = true;
       for (let event = getNextEvent(getState()); event; event = getNextEvent(getState())) {
         await dispatch(syncEvent(event));
       }
-      subscribe();
+      isSyncing = false;
     },
   });
 }
