@@ -4,7 +4,7 @@ import { sumEstimatedBytes, type AssetSummary } from '../../domain/sizeEstimate'
 import { MAX_DELETION_BATCH_SIZE } from '../../services/PhotoLibrary';
 import { assetsDeleted } from '../actions';
 import { findPendingEntries } from '../decisions/decisionSelectors';
-import { selectIndex } from '../library/librarySelectors';
+import { selectIndex, selectPermissionStatus } from '../library/librarySelectors';
 import { refreshLibrary } from '../library/refreshLibrary';
 import type { AppThunk } from '../types';
 import { deletionFinished, deletionStarted, selectIsDeleting } from './deletionSlice';
@@ -52,12 +52,17 @@ function deleteAndVerify(assetIds: readonly string[]): AppThunk<Promise<Deletion
   return async (dispatch, getState) => {
     // The index may be stale: an id can have vanished, or can name another photo by now.
     if (!(await dispatch(refreshLibrary()))) return { deleted: NOTHING_DELETED, hasFailed: true };
+    const wasAccessFull = selectPermissionStatus(getState()) === 'full';
 
     const { confirmedEntries, hasFailed } = await dispatch(deleteInBatches(assetIds));
     if (confirmedEntries.length === 0 && !hasFailed) return { deleted: NOTHING_DELETED, hasFailed };
 
     // The device can report success and keep an asset, so only a new read counts as proof.
-    if (!(await dispatch(refreshLibrary()))) return { deleted: NOTHING_DELETED, hasFailed: true };
+    const isRefreshed = await dispatch(refreshLibrary());
+    // After a change to limited access, a missing asset may merely be outside the selection.
+    const hasLostFullAccess = wasAccessFull && selectPermissionStatus(getState()) !== 'full';
+    if (!isRefreshed || hasLostFullAccess) return { deleted: NOTHING_DELETED, hasFailed: true };
+
     const index = selectIndex(getState());
     const entries = confirmedEntries.filter(({ asset }) => !index?.getAsset(asset.id));
     dispatch(assetsDeleted({ entries, resolvedAt: new Date().toISOString() }));
