@@ -4,7 +4,7 @@ import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
-import exifr from 'exifr';
+import { parse as parseExif } from 'exifr';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
@@ -24,7 +24,7 @@ function hashPath(relativePath: string): string {
 
 async function readCaptureTime(contents: Buffer): Promise<number | null> {
   // exifr rejects a file without readable metadata, which is an undated photo here.
-  const tags = await exifr.parse(contents, ['DateTimeOriginal', 'CreateDate']).catch(() => null);
+  const tags = await parseExif(contents, ['DateTimeOriginal', 'CreateDate']).catch(() => null);
   const date: unknown = tags?.DateTimeOriginal ?? tags?.CreateDate;
   return date instanceof Date && !Number.isNaN(date.getTime()) ? date.getTime() : null;
 }

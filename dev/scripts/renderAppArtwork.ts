@@ -14,7 +14,7 @@ const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets');
 const GLOW_SIZE = 512;
 const GLOW_RGB = [0x6d, 0x28, 0xd9];
 /** Keeps the prints inside Android's safe zone, a circle of 66/108 of the icon's width. */
-const ADAPTIVE_ICON_SCALE = 0.66;
+const ADAPTIVE_ICON_SCALE = 0.7;
 
 const PRINT_SCENES: Record<string, SceneName> = {
   'print-forest.jpg': 'forestRays',

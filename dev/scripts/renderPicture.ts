@@ -20,18 +20,21 @@ const LAYERS: Record<SceneName | ScreenshotName, Layer[]> = {
   ...SCREENSHOTS,
 };
 
+const NOISE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="520" height="1040">
+  <filter id="noise" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">
+    <feTurbulence type="fractalNoise" baseFrequency="0.015 0.02" numOctaves="4" seed="7"/>
+    <feColorMatrix values="0 0 0 4.2 -2 0 0 0 4.2 -2 0 0 0 4.2 -2 0 0 0 0 1"/>
+  </filter>
+  <rect width="520" height="1040" filter="url(#noise)"/>
+</svg>`;
+
+let noiseTexture: Promise<Buffer> | undefined;
+
 /** Rasterised once and stretched over every sky, because `feTurbulence` is slow at full size. */
-const noiseTexture = sharp(
-  Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="520" height="520">
-    <filter id="noise" x="0" y="0" width="1" height="1" color-interpolation-filters="sRGB">
-      <feTurbulence type="fractalNoise" baseFrequency="0.015 0.02" numOctaves="4" seed="7"/>
-      <feColorMatrix values="0 0 0 4.2 -2 0 0 0 4.2 -2 0 0 0 4.2 -2 0 0 0 0 1"/>
-    </filter>
-    <rect width="520" height="520" filter="url(#noise)"/>
-  </svg>`),
-)
-  .jpeg({ quality: 95 })
-  .toBuffer();
+async function getNoiseTextureUri(): Promise<string> {
+  noiseTexture ??= sharp(Buffer.from(NOISE_SVG)).jpeg({ quality: 95 }).toBuffer();
+  return `data:image/jpeg;base64,${(await noiseTexture).toString('base64')}`;
+}
 
 /** The format is part of the seed, so a scene's terrain differs between its formats. */
 export async function renderPicture(
@@ -41,7 +44,7 @@ export async function renderPicture(
 ): Promise<Sharp> {
   const { width, height } = FORMATS[format];
   const scale = longSidePixels / Math.max(width, height);
-  const noiseTextureUri = `data:image/jpeg;base64,${(await noiseTexture).toString('base64')}`;
+  const noiseTextureUri = await getNoiseTextureUri();
   const canvas = new Canvas((HEIGHT * width) / height, noiseTextureUri, `${name}/${format}`);
   const svg = canvas.toSvg(LAYERS[name], Math.round(width * scale), Math.round(height * scale));
   return sharp(Buffer.from(svg)).removeAlpha();

@@ -76,7 +76,7 @@ export function createMeadow({ flower, count, range, scales, stemColor }: Meadow
       const y = interpolate(range, progress ** 1.3);
       const scale = interpolate(scales, progress ** 1.3) * random.getFloat(0.8, 1.15);
       const bend = random.getFloat(-60, 60) * scale;
-      const stem = `M${x} ${y}q${bend} ${200 * scale} ${bend / 2} ${Math.min(HEIGHT, 800 * scale)}`;
+      const stem = `M${x} ${y}q${bend} ${200 * scale} ${bend / 2} ${1100 * scale}`;
       const head = `<g transform="scale(1 ${random.getFloat(0.66, 1)})">${flower(canvas)}</g>`;
       return (
         drawStroke(stem, stemColor, 6 * scale) +

@@ -18,7 +18,7 @@ export const SEASCAPE_SCENES = {
     createGradient(['#2c3580', '#a4529c', '#ff8468', '#ffd27c'], [0, 600]),
     createClouds('#ffa48c', [60, 420]),
     createSun(0.58, 540, 56, '#ffb454'),
-    createClouds('#b8548c', [380, 540], 12),
+    createClouds('#b8548c', [340, 490], 12),
     createGradient(['#f59470', '#80488c', '#1c2460'], [600, 1000]),
     createWaves(600, '#2a2468'),
     createWaves(600, '#ffe4a0', 0.58, 0.2),
