@@ -72,6 +72,8 @@ module.exports = defineConfig([
     'test-results/',
   ]),
   expoConfig,
+  // fast-check and i18next document member access on their default export.
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,

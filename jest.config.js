@@ -43,6 +43,7 @@ function createPlatformProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/testing/jest/failOnConsole.ts',
+      '<rootDir>/testing/jest/flushAnimationFrames.ts',
       '<rootDir>/testing/jest/mockNativeModules.ts',
     ],
   };
