@@ -1,0 +1,51 @@
+import type { TFunction } from 'i18next';
+
+import type { Asset } from '../domain/asset';
+import type { Deck } from '../domain/deck';
+import type { DeckFilter } from '../domain/deckFilter';
+import { formatDuration, type Formatter } from './Formatter';
+
+export function getFilterName(filter: DeckFilter, t: TFunction, formatter: Formatter): string {
+  switch (filter.type) {
+    case 'album':
+      return filter.albumTitle;
+    case 'category':
+      return t(`category.${filter.category}`);
+    case 'range':
+      return formatter.formatRangeName(filter);
+    case 'monthOfYear':
+      return t('deckName.monthOfYear', {
+        month: formatter.formatMonth(filter.monthOfYear, 'long'),
+      });
+    case 'anniversary':
+      return joinDetails([t(`deckName.${filter.span}`), filter.year?.toString()]);
+    default:
+      return t(`deckName.${filter.type}`);
+  }
+}
+
+export function getDeckName(deck: Deck, t: TFunction, formatter: Formatter): string {
+  return deck.name || getFilterName(deck.filter, t, formatter);
+}
+
+/** Describes an asset to screen readers. */
+export function getAssetLabel(asset: Asset, t: TFunction, formatter: Formatter): string {
+  return joinLabels([
+    t(`asset.${asset.mediaType}`),
+    formatter.formatCaptureDate(asset.captureTime),
+    asset.captureTime !== null && formatter.formatTime(asset.captureTime),
+    asset.mediaType === 'video' && formatDuration(asset.durationMs),
+  ]);
+}
+
+type OptionalText = string | false | null | undefined;
+
+/** For visible text. */
+export function joinDetails(parts: readonly OptionalText[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** For screen readers, which pause at a comma. */
+export function joinLabels(parts: readonly OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}
