@@ -41,7 +41,10 @@ export function swipeCards(store: AppStore, direction: SwipeDirection, count: nu
 export function finishDeck(store: AppStore): string[] {
   const assetIds: string[] = [];
   while (selectQueuedCards(store.getState()).length > 0) {
-    assetIds.push(swipeTopCard(store, 'right'));
+    const assetId = swipeTopCard(store, 'right');
+    // A deck that repeats a card might never finish.
+    if (assetIds.includes(assetId)) throw new Error(`The deck offered assetId=${assetId} twice.`);
+    assetIds.push(assetId);
   }
   return assetIds;
 }

@@ -1,11 +1,18 @@
 import {
   createDecisionRecord,
+  createIndex,
   createIndexedAsset,
+  createMetadata,
   createMetadataAt,
   getIds,
 } from '../../../testing/factories';
 import { setTimeZone, TIME_ZONES } from '../../../testing/timeZones';
-import { compareByNewestDecision, groupByDecisionDate, type PendingEntry } from '../pendingAssets';
+import {
+  compareByNewestDecision,
+  getPendingEntries,
+  groupByDecisionDate,
+  type PendingEntry,
+} from '../pendingAssets';
 
 function createEntry(decisionTime: string, captureTime = '2015-01-01T12:00'): PendingEntry {
   return {
@@ -48,4 +55,12 @@ it.each(TIME_ZONES)('groups by the local day of the decision in %s', (timeZone) 
     ['2018-11-04', 2],
     ['2018-11-03', 1],
   ]);
+});
+
+it('does not list a pending id whose fingerprint differs from the asset', async () => {
+  const metadata = createMetadata();
+  const fingerprint = { filename: 'other.jpg', creationTime: metadata.creationTime };
+  const decision = createDecisionRecord({ action: 'letGo', state: 'pending', fingerprint });
+
+  expect(getPendingEntries({ [metadata.id]: decision }, await createIndex([metadata]))).toEqual([]);
 });

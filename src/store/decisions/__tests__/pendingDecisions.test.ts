@@ -1,7 +1,7 @@
 import { createTestStore } from '../../../../testing/createTestStore';
 import { createLibrary, getIds } from '../../../../testing/factories';
 import { findDecision, getPendingIds } from '../../../../testing/stateHelpers';
-import { openNewDeck, swipeTopCard } from '../../../../testing/swipeHelpers';
+import { getQueuedIds, openNewDeck, swipeTopCard } from '../../../../testing/swipeHelpers';
 import { refreshLibrary } from '../../library/refreshLibrary';
 import { selectStats } from '../../stats/statsSlice';
 import {
@@ -63,6 +63,26 @@ describe('a pending asset that is deleted outside the app', () => {
 
     expect(getPendingIds(store)).toEqual(['asset-1']);
   });
+
+  it('is offered by decks again once it is restored', async () => {
+    const { store, photoLibrary, returnToForeground } = await deleteOutside();
+    photoLibrary.device.addAssets(createLibrary(1));
+    await returnToForeground();
+
+    openNewDeck(store);
+
+    expect(getQueuedIds(store)[0]).toBe('asset-0');
+  });
+});
+
+it('leaves a keep decision alone on a refresh', async () => {
+  const { store, returnToForeground } = await createTestStore();
+  openNewDeck(store);
+  swipeTopCard(store, 'right');
+
+  await returnToForeground();
+
+  expect(findDecision(store, 'asset-0')?.state).toBe('active');
 });
 
 it('drops the decision of an id that now names another photo', async () => {

@@ -6,6 +6,8 @@ import {
   swipeCards,
   swipeTopCard,
 } from '../../../../testing/swipeHelpers';
+import { INITIAL_DECK_COUNTS } from '../../../domain/deck';
+import { deckCreated } from '../../decks/decksSlice';
 import { selectNotice } from '../../notices/noticeSlice';
 import { selectStats } from '../../stats/statsSlice';
 import { rescueAssets } from '../decisionThunks';
@@ -58,6 +60,18 @@ it('takes the swipes back in the deck that made them', async () => {
 
   expect(getDeck(store, firstDeckId)).toMatchObject({ cursor: 1, letGoCount: 1 });
   expect(getDeck(store, secondDeckId)).toMatchObject({ cursor: 1, letGoCount: 1 });
+});
+
+it('does not make the counts negative in a deck that lags behind its decisions', async () => {
+  const { store } = await createTestStore();
+  const deckId = openNewDeck(store);
+  const laggingDeck = getDeck(store, deckId);
+  swipeTopCard(store, 'left');
+  store.dispatch(deckCreated({ deck: laggingDeck, replacedDeckId: deckId }));
+
+  store.dispatch(rescueAssets(['asset-0']));
+
+  expect(getDeck(store, deckId)).toMatchObject(INITIAL_DECK_COUNTS);
 });
 
 it('leaves a kept asset kept', async () => {

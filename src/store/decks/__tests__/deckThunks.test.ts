@@ -16,7 +16,10 @@ import { selectSavedDecks, selectShuffleRemainingCount } from '../deckSelectors'
 import { deckDeleted, deckRenamed } from '../decksSlice';
 import { prepareShortcutDeck, prepareShuffleDeck, repeatDeck } from '../deckThunks';
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 function getSavedDeckIds(store: AppStore): string[] {
   return getIds(selectSavedDecks(store.getState()));
@@ -95,6 +98,27 @@ describe('the shuffle', () => {
     swipeTopCard(store, 'right');
 
     expect(store.dispatch(prepareShuffleDeck())).toBe(deckId);
+  });
+
+  it('resumes while the index is unavailable', async () => {
+    const { store, photoLibrary, restart } = await createTestStore();
+    const deckId = openShuffle(store);
+    photoLibrary.operations.read.setFailing(true);
+
+    const { store: restartedStore } = await restart();
+
+    expect(restartedStore.dispatch(prepareShuffleDeck())).toBe(deckId);
+  });
+
+  it('gets a new seed when it is replaced', async () => {
+    const { store } = await createTestStore();
+    jest.spyOn(Math, 'random').mockReturnValue(0.25);
+    const { seed } = getDeck(store, openShuffle(store));
+    finishDeck(store);
+
+    jest.spyOn(Math, 'random').mockReturnValue(0.75);
+
+    expect(getDeck(store, openShuffle(store)).seed).not.toBe(seed);
   });
 
   it('is replaced by one with every asset once it is finished', async () => {

@@ -21,6 +21,15 @@ it('sends at most 2,000 ids at a time', async () => {
   expect(photoLibrary.prompts.deletion.requests.map(({ length }) => length)).toEqual([2000, 1]);
 });
 
+it('leaves out a vanished asset before splitting the ids into batches', async () => {
+  const { photoLibrary, deleteAll } = await createTwoBatchStore();
+  photoLibrary.device.removeAssets(['asset-0'], { isSilent: true });
+
+  await deleteAll();
+
+  expect(photoLibrary.prompts.deletion.requests.map(({ length }) => length)).toEqual([2000]);
+});
+
 it('counts exactly when the second of two prompts is cancelled', async () => {
   const { store, photoLibrary, deleteAll } = await createTwoBatchStore();
   photoLibrary.prompts.deletion.queueResponses('confirm', 'cancel');

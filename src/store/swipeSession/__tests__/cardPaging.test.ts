@@ -29,7 +29,7 @@ it('loads the next 100 cards when 10 remain', async () => {
 
   swipeCards(store, 'right', 90);
 
-  expect(getQueuedIds(store)).toHaveLength(110);
+  expect(getQueuedIds(store)).toEqual(getIds(createLibrary(300).slice(90, 200)));
 });
 
 it.each([0, 1, 99, 100, 101, 200, 250])('offers each of %i assets once', async (assetCount) => {

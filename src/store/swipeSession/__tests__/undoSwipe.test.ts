@@ -104,6 +104,18 @@ it('keeps a favourite set in the gallery when a right swipe is undone', async ()
   expect(photoLibrary.device.getFavoriteAssetIds()).toEqual(['asset-0']);
 });
 
+it('restores a favourite that the app set since the last library read', async () => {
+  const { store, photoLibrary } = await swipeOnce('up');
+  openNewDeck(store, { includeSwiped: true });
+  swipeTopCard(store, 'down');
+  await flushPromises();
+
+  store.dispatch(undoSwipe());
+  await flushPromises();
+
+  expect(photoLibrary.device.getFavoriteAssetIds()).toEqual(['asset-0']);
+});
+
 it('works when the deck is finished', async () => {
   const { store } = await swipeOnce('right');
   finishDeck(store);
