@@ -37,6 +37,8 @@ export interface TestServices extends Services {
   appLifecycle: FakeAppLifecycle;
   openSystemSettings: jest.Mock<Promise<void>, []>;
   playedHaptics: HapticEffect[];
+  /** The handlers that currently intercept the back button. */
+  backButtonHandlers: Set<() => void>;
   /** The props of each mounted `DatePicker`. A test calls their callbacks inside `act`. */
   mountedDatePickers: DatePickerProps[];
   /** The props of each mounted `VideoPoster`. A test calls their callbacks inside `act`. */
@@ -66,6 +68,7 @@ export function createTestServices({
 }: TestServicesOptions = {}): TestServices {
   const appLifecycle = new FakeAppLifecycle();
   const playedHaptics: HapticEffect[] = [];
+  const backButtonHandlers = new Set<() => void>();
   const mountedDatePickers: DatePickerProps[] = [];
   const mountedVideoPosters: VideoPosterProps[] = [];
 
@@ -81,6 +84,11 @@ export function createTestServices({
     appLifecycle,
     appVersion: '1.0.0',
     createUuid: randomUUID,
+    interceptBackButton: (onPress) => {
+      backButtonHandlers.add(onPress);
+      return () => backButtonHandlers.delete(onPress);
+    },
+    backButtonHandlers,
     openSystemSettings: jest.fn(async () => {}),
     playHaptic: (effect) => playedHaptics.push(effect),
     playedHaptics,

@@ -9,6 +9,7 @@ import { createPreviewLibrary } from './createPreviewLibrary';
 import { PreviewDatePicker } from './dialogs/PreviewDatePicker';
 import { showSettingsDialog } from './dialogs/SettingsDialog';
 import { IndexedDbStorage } from './IndexedDbStorage';
+import { interceptEscapeKey } from './interceptEscapeKey';
 import type { PreviewOptions } from './previewOptions';
 import { PreviewVideoPoster } from './PreviewVideoPoster';
 
@@ -67,6 +68,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
     appLifecycle,
     appVersion: version,
     createUuid: randomUUID,
+    interceptBackButton: interceptEscapeKey,
     // Resolves when the settings open, as on a phone.
     openSystemSettings: async () => {
       appLifecycle.runInBackground(() => showSettingsDialog(photoLibrary.device));

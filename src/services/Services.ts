@@ -20,7 +20,7 @@ export interface AppLifecycle {
   subscribe(listener: (visibility: AppVisibility) => void): () => void;
 }
 
-/** Mounted while a date is being chosen. The owner unmounts it after either callback. */
+/** Mounted while a date is being chosen. An inline picker never calls `onDismiss`. */
 export interface DatePickerProps {
   value: Date;
   minimumDate?: Date;
@@ -52,6 +52,8 @@ export interface Services {
   appLifecycle: AppLifecycle;
   appVersion: string;
   createUuid: () => string;
+  /** Takes Android's back button from the navigator. Returns the function that gives it back. */
+  interceptBackButton: (onPress: () => void) => () => void;
   openSystemSettings: () => Promise<void>;
   playHaptic: (effect: HapticEffect) => void;
   DatePicker: ComponentType<DatePickerProps>;

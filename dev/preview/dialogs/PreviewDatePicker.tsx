@@ -9,7 +9,7 @@ function formatInputValue(date: Date | undefined): string | undefined {
   return date && format(date, 'yyyy-MM-dd');
 }
 
-/** Reports on submit, because the owner unmounts the picker after the first change. */
+/** A dialog, as on Android. */
 export function PreviewDatePicker({
   value,
   minimumDate,
@@ -17,9 +17,14 @@ export function PreviewDatePicker({
   onChange,
   onDismiss,
 }: DatePickerProps): ReactElement {
+  function submitDate(formData: FormData): void {
+    onChange(parseISO(String(formData.get('date'))));
+    onDismiss();
+  }
+
   return (
     <SystemDialog title="Select a date" variant="alert" onCancel={onDismiss}>
-      <form action={(formData) => onChange(parseISO(String(formData.get('date'))))}>
+      <form action={submitDate}>
         <input
           type="date"
           name="date"

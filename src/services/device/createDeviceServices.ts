@@ -8,6 +8,7 @@ import type { Services } from '../Services';
 import { appLifecycle } from './appLifecycle';
 import { AndroidDatePicker } from './datePicker/AndroidDatePicker';
 import { IosDatePicker } from './datePicker/IosDatePicker';
+import { interceptBackButton } from './interceptBackButton';
 import { ExpoPhotoLibrary } from './photoLibrary/ExpoPhotoLibrary';
 import { playHaptic } from './playHaptic';
 import { AndroidVideoPoster } from './videoPoster/AndroidVideoPoster';
@@ -21,6 +22,7 @@ export function createDeviceServices(): Services {
     appLifecycle,
     appVersion: Constants.expoConfig?.version ?? '',
     createUuid: randomUUID,
+    interceptBackButton,
     openSystemSettings: openSettings,
     playHaptic,
     DatePicker: isAndroid ? AndroidDatePicker : IosDatePicker,

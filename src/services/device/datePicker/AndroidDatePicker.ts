@@ -14,7 +14,10 @@ export function AndroidDatePicker({
   onChange,
   onDismiss,
 }: DatePickerProps): null {
-  const handleChange = useEffectEvent((date: Date): void => onChange(date));
+  const handleChange = useEffectEvent((date: Date): void => {
+    onChange(date);
+    onDismiss();
+  });
   const handleDismiss = useEffectEvent((): void => onDismiss());
   const openDialog = useEffectEvent((): void => {
     DateTimePickerAndroid.open({

@@ -28,6 +28,7 @@ const IS_WRITE_ONLY = false;
 const IOS_CAPABILITIES: PhotoLibraryCapabilities = {
   isDeletionPermanent: false,
   promptsOnFavoriteWrite: false,
+  downloadsCloudAssets: true,
   reportsLivePhotos: true,
   listsAlbumsUnderLimitedAccess: false,
 };
@@ -35,6 +36,7 @@ const IOS_CAPABILITIES: PhotoLibraryCapabilities = {
 const ANDROID_CAPABILITIES: PhotoLibraryCapabilities = {
   isDeletionPermanent: true,
   promptsOnFavoriteWrite: true,
+  downloadsCloudAssets: false,
   reportsLivePhotos: false,
   listsAlbumsUnderLimitedAccess: true,
 };
