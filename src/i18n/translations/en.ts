@@ -314,7 +314,8 @@ export const en = {
     readFailedTitle: "Couldn't open your swipe history",
     readFailedText: 'Nothing was changed or erased.',
     newerFormatTitle: 'Riffle needs an update',
-    newerFormatText: 'Your history was saved by a newer version. It is untouched, and opens once you update.',
+    newerFormatText:
+      'Your history was saved by a newer version. It is untouched, and opens once you update.',
     unreadableTitle: "Some saved data couldn't be read",
     unreadableText:
       'Riffle set it aside and opened the rest. Your photos are untouched, but some swipes, decks or settings may be missing.',

@@ -1,0 +1,36 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useServices } from '../hooks/useServices';
+import type { VideoPosterProps } from '../services/Services';
+
+interface AssetImageProps extends Omit<VideoPosterProps, 'style'> {
+  /** Decodes a photo at its own size instead of the view's, for zooming. */
+  isFullResolution?: boolean;
+}
+
+/** Fills its parent with a photo, or with the poster frame of a video. */
+export function AssetImage({ isFullResolution = false, ...props }: AssetImageProps): ReactNode {
+  const { VideoPoster } = useServices();
+  const { asset, contentFit, blurRadius, onLoad, onError } = props;
+  if (asset.mediaType === 'video')
+    return <VideoPoster {...props} style={StyleSheet.absoluteFill} />;
+
+  return (
+    <Image
+      source={{ uri: asset.uri }}
+      recyclingKey={asset.id}
+      // A disk cache would keep copies of deleted photos.
+      cachePolicy="memory"
+      contentFit={contentFit}
+      blurRadius={blurRadius}
+      allowDownscaling={!isFullResolution}
+      draggable={false}
+      alt=""
+      onLoad={({ source }) => onLoad?.(source)}
+      onError={() => onError?.()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../design/layout';
+import type { Deck } from '../domain/deck';
+import { getFilterAlbumId } from '../domain/deckFilter';
+import { useAlbumContents } from '../hooks/useAlbumContents';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { getDeckName, joinLabels } from '../i18n/labels';
+import { useLocalization } from '../i18n/LocalizationProvider';
+import { selectDeckCover, selectRemainingCount } from '../store/decks/deckSelectors';
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
+import { Skeleton } from './Skeleton';
+import { Thumbnail } from './Thumbnail';
+import { Touchable } from './Touchable';
+
+interface DeckRowProps {
+  deck: Deck;
+  onShowOptions: (deck: Deck) => void;
+}
+
+export function DeckRow({ deck, onShowOptions }: DeckRowProps): ReactNode {
+  const { t, formatter } = useLocalization();
+  const navigation = useNavigation();
+  const albumStatus = useAlbumContents(getFilterAlbumId(deck.filter))?.status ?? 'ready';
+  const cover = useFocusedSelector((state) => selectDeckCover(state, deck.filter));
+  const remainingCount = useFocusedSelector((state) => selectRemainingCount(state, deck));
+
+  const name = getDeckName(deck, t, formatter);
+  const total = deck.cursor + (remainingCount ?? 0);
+  const isFinished = remainingCount === 0;
+  const problem = albumStatus !== 'ready' && t(`albums.${albumStatus}`);
+  const progress =
+    remainingCount !== null &&
+    (isFinished
+      ? t('savedDecks.finished')
+      : t('common.position', { position: deck.cursor, total }));
+
+  function renderStatus(): ReactNode {
+    if (problem) {
+      return (
+        <AppText variant="caption" color="textMuted">
+          {problem}
+        </AppText>
+      );
+    }
+    if (!progress) return <Skeleton style={styles.skeleton} />;
+    if (isFinished) return <ProgressBar value={1} total={1} color="keep" />;
+    return <ProgressBar value={deck.cursor} total={total} />;
+  }
+
+  return (
+    <Touchable
+      aria-label={joinLabels([name, problem, progress])}
+      accessibilityActions={[{ name: 'longpress', label: t('savedDecks.options') }]}
+      onAccessibilityAction={() => onShowOptions(deck)}
+      onPress={() => navigation.navigate('Swipe', { deckId: deck.id })}
+      onLongPress={() => onShowOptions(deck)}
+      style={styles.row}
+    >
+      <Thumbnail asset={cover} placeholderIcon="albums-outline" style={styles.cover} />
+      <View style={styles.body}>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {name}
+          </AppText>
+          {progress && (
+            <AppText variant="monoCaption" color="textMuted" isConstrained style={styles.progress}>
+              {progress}
+            </AppText>
+          )}
+        </View>
+        {renderStatus()}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium, paddingVertical: 6 },
+  cover: { width: 52, height: 52 },
+  body: { flex: 1, gap: 6 },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.small,
+  },
+  progress: { flexShrink: 0 },
+  skeleton: { height: 4 },
+});

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../design/layout';
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+
+interface PhotoScreenHeaderProps {
+  title: string;
+  /** Announced to screen readers when it changes. */
+  position: string | null;
+  trailing: ReactNode;
+}
+
+/** A low, centred header that leaves the screen to the photo. */
+export function PhotoScreenHeader({
+  title,
+  position,
+  trailing,
+}: PhotoScreenHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <BackButton />
+      </View>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="bodyStrong" isConstrained numberOfLines={1}>
+          {title}
+        </AppText>
+        {position && (
+          <AppText
+            variant="monoCaption"
+            color="textMuted"
+            isCentered
+            isConstrained
+            aria-live="polite"
+          >
+            {position}
+          </AppText>
+        )}
+      </View>
+      <View style={[styles.side, styles.trailingSide]}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
+  },
+  side: { flexDirection: 'row', minWidth: 62 },
+  trailingSide: { justifyContent: 'flex-end' },
+  titles: { flex: 1, alignItems: 'center' },
+});

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+
+import type { ColorName } from '../design/colors';
+import { spacing } from '../design/layout';
+import { joinLabels } from '../i18n/labels';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface RowProps extends Pick<PressableProps, 'onPress' | 'disabled' | 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  titleColor?: ColorName;
+  leading?: ReactNode;
+  /** Text that names the row's action, in place of the chevron. */
+  actionLabel?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  isCompact?: boolean;
+}
+
+export function Row({
+  title,
+  subtitle,
+  titleColor,
+  leading,
+  actionLabel,
+  trailing,
+  isCompact = false,
+  ...touchableProps
+}: RowProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={joinLabels([title, subtitle, actionLabel])}
+      style={[styles.row, isCompact && styles.compactRow]}
+      {...touchableProps}
+    >
+      {leading}
+      <View style={styles.texts}>
+        <AppText variant="bodyStrong" color={titleColor}>
+          {title}
+        </AppText>
+        {subtitle && (
+          <AppText variant="caption" color="textMuted">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {actionLabel ? (
+        <AppText variant="detailStrong" color="accent" isConstrained style={styles.action}>
+          {actionLabel}
+        </AppText>
+      ) : (
+        (trailing ?? <Icon name="chevron-forward" color="textMuted" size={18} />)
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    minHeight: 60,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.small,
+  },
+  compactRow: { minHeight: 48 },
+  texts: { flex: 1 },
+  action: { maxWidth: '40%', textAlign: 'right' },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '../design/colors';
+import { radius, spacing } from '../design/layout';
+import { createThemedStyles } from '../design/theme';
+import { useLocalization } from '../i18n/LocalizationProvider';
+import { AppText } from './AppText';
+import { Skeleton } from './Skeleton';
+
+interface Stat {
+  label: string;
+  /** Null while loading. */
+  value: number | null;
+  color: ColorName;
+}
+
+export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactNode {
+  const styles = useStyles();
+  const { t, formatter } = useLocalization();
+  return (
+    <View style={styles.strip}>
+      {stats.map(({ label, value, color }, index) => {
+        const text = value === null ? t('common.loading') : formatter.formatNumber(value);
+        return (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${label}: ${text}`}
+            style={[styles.stat, index > 0 && styles.dividedStat]}
+          >
+            {value === null ? (
+              <Skeleton style={styles.skeleton} />
+            ) : (
+              <AppText variant="monoLarge" color={color}>
+                {text}
+              </AppText>
+            )}
+            <AppText variant="label" color="textMuted" isCentered isConstrained>
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: {
+    flexDirection: 'row',
+    paddingVertical: 14,
+    borderRadius: radius.card,
+    backgroundColor: colors.surface,
+  },
+  stat: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.tiny,
+  },
+  dividedStat: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  skeleton: { width: 44, height: 22, marginVertical: 3 },
+}));

@@ -1,0 +1,29 @@
+export const spacing = {
+  tiny: 4,
+  small: 8,
+  medium: 12,
+  large: 16,
+  /** The horizontal margin of a screen. */
+  screen: 20,
+  extraLarge: 24,
+  huge: 32,
+} as const;
+
+export const radius = {
+  thumbnail: 12,
+  control: 16,
+  card: 20,
+  hero: 24,
+  photoCard: 28,
+  pill: 999,
+} as const;
+
+export const MIN_TOUCH_SIZE = 44;
+
+/** Below this height, artwork shrinks so that a screen's text and actions fit. */
+export const COMPACT_WINDOW_HEIGHT = 700;
+
+export const shadows = {
+  print: '0 6px 18px rgba(0, 0, 0, 0.35)',
+  floating: '0 8px 28px rgba(0, 0, 0, 0.4)',
+} as const;
