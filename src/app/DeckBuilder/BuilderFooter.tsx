@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { Skeleton } from '../../components/Skeleton';
+import { Thumbnail } from '../../components/Thumbnail';
+import { spacing } from '../../design/layout';
+import { createThemedStyles } from '../../design/theme';
+import { useAppSelector } from '../../hooks/useStore';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import {
+  selectPreviewCards,
+  selectRemainingSummary,
+  type DeckQuery,
+} from '../../store/decks/deckSelectors';
+
+function MatchPreview({ query }: { query: DeckQuery }): ReactNode {
+  const styles = useStyles();
+  const { t, formatter } = useLocalization();
+  const summary = useAppSelector((state) => selectRemainingSummary(state, query));
+  const cards = useAppSelector((state) => selectPreviewCards(state, query));
+  if (!summary) return <Skeleton style={styles.skeleton} />;
+
+  const { count, estimatedBytes } = summary;
+  const { filter } = query;
+  const detail =
+    filter.type === 'range'
+      ? formatter.formatRangeBounds(filter)
+      : count > 0 && formatter.formatSizeEstimate(estimatedBytes);
+
+  return (
+    <>
+      <View style={styles.thumbnails}>
+        {count === 0 && (
+          <Thumbnail asset={undefined} placeholderIcon="search" style={styles.thumbnail} />
+        )}
+        {cards.map((asset, index) => (
+          <Thumbnail
+            key={asset.id}
+            asset={asset}
+            style={[styles.thumbnail, index > 0 && styles.overlappingThumbnail]}
+          />
+        ))}
+      </View>
+      <View aria-live="polite" style={styles.texts}>
+        <AppText variant="detailStrong" isConstrained>
+          {count === 0 ? t('builder.noMatch') : t('builder.matchCount', { count })}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color="textMuted" isConstrained>
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+}
+
+interface BuilderFooterProps {
+  /** Null while the choices are incomplete. */
+  query: DeckQuery | null;
+  onStart: (query: DeckQuery) => void;
+}
+
+export function BuilderFooter({ query, onStart }: BuilderFooterProps): ReactNode {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  const canStart = useAppSelector((state) =>
+    Boolean(query && selectRemainingSummary(state, query)?.count),
+  );
+  return (
+    <BottomBar>
+      {query ? (
+        <View style={styles.preview}>
+          <MatchPreview query={query} />
+        </View>
+      ) : (
+        <AppText variant="detail" color="textMuted" isCentered isConstrained>
+          {t('builder.pickAlbum')}
+        </AppText>
+      )}
+      <Button
+        label={t('common.start')}
+        disabled={!canStart}
+        onPress={() => query && onStart(query)}
+      />
+    </BottomBar>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  skeleton: { flex: 1, height: 44 },
+  thumbnails: { flexDirection: 'row' },
+  thumbnail: { width: 44, height: 44, borderWidth: 2, borderColor: colors.background },
+  overlappingThumbnail: { marginLeft: -20 },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { PhotoBadge } from '../../components/PhotoBadge';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { Thumbnail } from '../../components/Thumbnail';
+import { Touchable } from '../../components/Touchable';
+import { radius, spacing } from '../../design/layout';
+import type { IsoDate } from '../../domain/dateRange';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useOpenDeck } from '../../hooks/useOpenDeck';
+import { joinDetails, joinLabels } from '../../i18n/labels';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { selectAnniversary } from '../../store/decks/shortcutSelectors';
+
+const COVER_HEIGHT = 116;
+
+export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
+  const { t, formatter } = useLocalization();
+  const { openShortcut } = useOpenDeck();
+  const anniversary = useFocusedSelector((state) => selectAnniversary(state, today));
+
+  if (!anniversary) {
+    return (
+      <View>
+        <SectionHeader title={t('deckName.day')} />
+        <Skeleton style={styles.skeleton} />
+      </View>
+    );
+  }
+  const { span, assetCount, years } = anniversary;
+  if (years.length === 0) return null;
+
+  const title = t(`deckName.${span}`);
+  const openYear = (year: number | null): void =>
+    openShortcut({ type: 'anniversary', date: today, span, year });
+
+  return (
+    <View>
+      <SectionHeader
+        title={title}
+        trailing={
+          <Button
+            variant="link"
+            isCompact
+            label={joinDetails([t('home.allYears'), formatter.formatNumber(assetCount)])}
+            accessibilityLabel={joinLabels([
+              title,
+              t('home.allYears'),
+              t('common.photoCount', { count: assetCount }),
+            ])}
+            onPress={() => openYear(null)}
+          />
+        }
+      />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.covers}
+      >
+        {years.map(({ year, assetCount: count, cover }) => (
+          <Touchable
+            key={year}
+            aria-label={joinLabels([title, String(year), t('common.photoCount', { count })])}
+            onPress={() => openYear(year)}
+          >
+            <Thumbnail asset={cover} style={styles.cover} />
+            <View style={styles.badge}>
+              <PhotoBadge text={String(year)} />
+            </View>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { height: COVER_HEIGHT, borderRadius: radius.control },
+  scroller: { marginHorizontal: -spacing.screen },
+  covers: { gap: spacing.small, paddingHorizontal: spacing.screen },
+  cover: { width: 100, height: COVER_HEIGHT, borderRadius: radius.control },
+  badge: { position: 'absolute', left: 6, bottom: 6 },
+});

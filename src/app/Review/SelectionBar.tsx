@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { spacing } from '../../design/layout';
+import { useAppSelector } from '../../hooks/useStore';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { selectIsDeleting } from '../../store/deletion/deletionSlice';
+
+interface SelectionBarProps {
+  selectedCount: number;
+  onDelete: () => void;
+  onRescue: () => void;
+}
+
+export function SelectionBar({ selectedCount, onDelete, onRescue }: SelectionBarProps): ReactNode {
+  const { t } = useLocalization();
+  const isDeleting = useAppSelector(selectIsDeleting);
+  const disabled = selectedCount === 0 || isDeleting;
+  return (
+    <BottomBar>
+      <View style={styles.buttons}>
+        <Button
+          variant="destructiveOutline"
+          icon="trash"
+          label={
+            isDeleting ? t('review.deleting') : t('review.deleteCount', { total: selectedCount })
+          }
+          disabled={disabled}
+          onPress={onDelete}
+          style={styles.button}
+        />
+        <Button
+          variant="keep"
+          icon="checkmark"
+          label={t('review.rescueCount', { total: selectedCount })}
+          disabled={disabled}
+          onPress={onRescue}
+          style={styles.button}
+        />
+      </View>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: spacing.small },
+  button: { flex: 1, paddingHorizontal: spacing.small },
+});

@@ -1,0 +1,138 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { AppText } from '../../components/AppText';
+import { Button, type ButtonProps } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { StatStrip } from '../../components/StatStrip';
+import { ThumbnailStack } from '../../components/ThumbnailStack';
+import { COMPACT_WINDOW_HEIGHT, spacing } from '../../design/layout';
+import type { Deck } from '../../domain/deck';
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { getDeckName } from '../../i18n/labels';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { selectPendingCount } from '../../store/decisions/decisionSelectors';
+import { selectKeptCovers } from '../../store/decks/progressSelectors';
+import { selectMatchingAssets } from '../../store/decks/matchingAssetSelectors';
+import {
+  skippedCardsRestored,
+  type SwipeSession,
+} from '../../store/swipeSession/swipeSessionSlice';
+import { undoSwipe } from '../../store/swipeSession/swipeThunks';
+
+interface DeckFinishedProps {
+  deck: Deck;
+  session: SwipeSession;
+  onRepeat: () => void;
+  onOpenTab: (tab: 'Home' | 'Review') => void;
+}
+
+/** Covers the card stack, which stays mounted so that the last card can finish leaving. */
+export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishedProps): ReactNode {
+  const { t, formatter } = useLocalization();
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  const paddingBottom = useBottomPadding();
+  const covers = useAppSelector((state) => selectKeptCovers(state, deck.filter));
+  const hasPending = Boolean(useAppSelector(selectPendingCount));
+  const canRepeat = useAppSelector((state) =>
+    Boolean(selectMatchingAssets(state, deck.filter)?.length),
+  );
+
+  const name = getDeckName(deck, t, formatter);
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const skippedCount = session.skipped.length;
+  const actions = [
+    skippedCount > 0 && {
+      label: t('finished.showSkipped', { total: skippedCount }),
+      onPress: () => dispatch(skippedCardsRestored()),
+    },
+    hasPending && { label: t('finished.goToReview'), onPress: () => onOpenTab('Review') },
+    { label: t('finished.backHome'), onPress: () => onOpenTab('Home') },
+  ].filter((action) => action !== false) satisfies ButtonProps[];
+
+  return (
+    <Animated.View entering={FadeIn.duration(320)} style={StyleSheet.absoluteFill}>
+      <Screen hasGlow>
+        <View style={styles.header}>
+          {canRepeat && (
+            <Button
+              variant="secondary"
+              isCompact
+              icon="refresh"
+              label={t('common.swipeAgain')}
+              onPress={onRepeat}
+            />
+          )}
+          {session.undoSlot && (
+            <Button
+              variant="secondary"
+              isCompact
+              icon="arrow-undo"
+              label={t('swipe.undo')}
+              onPress={() => dispatch(undoSwipe())}
+            />
+          )}
+        </View>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.artwork}>
+            <ThumbnailStack
+              assets={covers}
+              width={Math.min(width - 72, height * (isCompact ? 0.24 : 0.36))}
+            />
+          </View>
+          <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
+            {t('finished.title')}
+          </AppText>
+          <AppText variant={isCompact ? 'detail' : 'body'} color="textMuted" isCentered>
+            {deck.cursor > 0
+              ? t('finished.summary', { count: deck.cursor, name })
+              : t('finished.nothingLeft', { name })}
+          </AppText>
+          {deck.cursor > 0 && (
+            <View style={styles.stats}>
+              <StatStrip
+                stats={[
+                  { label: t('finished.kept'), value: deck.keptCount, color: 'keep' },
+                  { label: t('finished.letGo'), value: deck.letGoCount, color: 'letGo' },
+                  { label: t('finished.favorited'), value: deck.favoritedCount, color: 'favorite' },
+                ]}
+              />
+            </View>
+          )}
+        </ScrollView>
+        <View style={[styles.actions, { paddingBottom }]}>
+          {actions.map((action, index) => (
+            <Button
+              key={action.label}
+              variant={index === 0 ? 'primary' : 'secondary'}
+              {...action}
+            />
+          ))}
+        </View>
+      </Screen>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: spacing.small,
+    paddingHorizontal: spacing.medium,
+    paddingTop: spacing.small,
+  },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.tiny,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.medium,
+  },
+  artwork: { alignItems: 'center', marginBottom: spacing.small },
+  stats: { marginTop: spacing.medium },
+  actions: { gap: spacing.small, paddingHorizontal: spacing.screen },
+});

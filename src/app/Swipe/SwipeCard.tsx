@@ -1,0 +1,115 @@
+import { useImperativeHandle, type ReactNode, type Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  useReducedMotion,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import { radius } from '../../design/layout';
+import { createThemedStyles } from '../../design/theme';
+import type { Asset } from '../../domain/asset';
+import { SWIPE_DIRECTIONS, type Size, type SwipeDirection } from '../../domain/swipe';
+import { useHaptics } from '../../hooks/useHaptics';
+import { useImageLoadStatus } from '../../hooks/useImageLoadStatus';
+import { useAppDispatch } from '../../hooks/useStore';
+import { swipeCard } from '../../store/swipeSession/swipeThunks';
+import { CardCaption } from './CardCaption';
+import { CardFace } from './CardFace';
+import { DirectionOverlay } from './DirectionOverlay';
+import { ACTIONS_BY_DIRECTION } from './swipeActions';
+import { useCardMotion, type CardPosition, type DragFeedback } from './useCardMotion';
+
+const NEXT_CARD_SCALE = 0.95;
+/** The rotation after a drag of one card width. */
+const ROTATION_DEGREES = 16;
+
+export interface SwipeCardHandle {
+  commitSwipe: (direction: SwipeDirection) => void;
+}
+
+interface SwipeCardProps {
+  asset: Asset;
+  position: CardPosition;
+  cardSize: Size;
+  showsSize: boolean;
+  dragFeedback: SharedValue<DragFeedback>;
+  onShowMenu: (asset: Asset) => void;
+  ref?: Ref<SwipeCardHandle>;
+}
+
+/** Owns its gesture, so a decision always belongs to the asset on the card that moved. */
+export function SwipeCard(props: SwipeCardProps): ReactNode {
+  const { asset, position, cardSize, showsSize, dragFeedback, onShowMenu, ref } = props;
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const playHaptic = useHaptics();
+  const imageLoad = useImageLoadStatus();
+  const rotationDegrees = useReducedMotion() ? 0 : ROTATION_DEGREES;
+
+  function handleSwipe(direction: SwipeDirection): void {
+    playHaptic(ACTIONS_BY_DIRECTION[direction]);
+    dispatch(swipeCard(asset.id, direction));
+  }
+
+  const { panGesture, offset, commitSwipe } = useCardMotion({
+    position,
+    cardSize,
+    // No photo is let go unseen.
+    canLetGo: imageLoad.status !== 'loading',
+    dragFeedback,
+    onSwipe: handleSwipe,
+  });
+  useImperativeHandle(ref, () => ({ commitSwipe }));
+
+  const scale = useDerivedValue(() =>
+    withTiming(position === 'next' ? NEXT_CARD_SCALE : 1, { duration: 200 }),
+  );
+  const motionStyle = useAnimatedStyle(() => {
+    const { translationX, translationY } = offset.get();
+    return {
+      transform: [
+        { translateX: translationX },
+        { translateY: translationY },
+        { rotate: `${(translationX / cardSize.width) * rotationDegrees}deg` },
+        { scale: scale.get() },
+      ],
+    };
+  });
+
+  const isTop = position === 'top';
+  return (
+    <GestureDetector gesture={panGesture}>
+      <Animated.View
+        testID={`${position}Card`}
+        aria-hidden={!isTop}
+        style={[StyleSheet.absoluteFill, styles.card, !isTop && styles.inactive, motionStyle]}
+      >
+        <CardFace
+          asset={asset}
+          position={position}
+          imageLoad={imageLoad}
+          showsSize={showsSize}
+          onSwipe={commitSwipe}
+        />
+        <CardCaption asset={asset} onShowMenu={() => onShowMenu(asset)} />
+        {SWIPE_DIRECTIONS.map((direction) => (
+          <DirectionOverlay
+            key={direction}
+            direction={direction}
+            offset={offset}
+            cardSize={cardSize}
+          />
+        ))}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderRadius: radius.photoCard, overflow: 'hidden', backgroundColor: colors.surface },
+  inactive: { pointerEvents: 'none' },
+}));

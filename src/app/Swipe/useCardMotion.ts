@@ -1,0 +1,125 @@
+import { useEffect } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  Easing,
+  useDerivedValue,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import {
+  getDirectionVector,
+  getDragDirection,
+  getDragProgress,
+  resolveSwipeDirection,
+  type Drag,
+  type Size,
+  type SwipeDirection,
+} from '../../domain/swipe';
+import { useHaptics } from '../../hooks/useHaptics';
+
+const EXIT_TIMING = { duration: 280, easing: Easing.out(Easing.quad) };
+const RETURN_SPRING = { mass: 1, stiffness: 260, damping: 26 };
+/** Enough to clear the window when the card is rotated. */
+const EXIT_WIDTH_RATIO = 1.5;
+const REJECTION_OFFSET = -24;
+
+/** `departed` is the last swiped card. It waits off screen, so that undo can fly it back. */
+export type CardPosition = 'departed' | 'top' | 'next';
+
+export interface DragFeedback {
+  direction: SwipeDirection;
+  /** 0 at rest, above 1 past the threshold. */
+  progress: number;
+}
+
+export const NO_DRAG_FEEDBACK: DragFeedback = { direction: 'right', progress: 0 };
+
+interface CardMotionOptions {
+  position: CardPosition;
+  cardSize: Size;
+  canLetGo: boolean;
+  /** Follows the finger, for the buttons below the stack. */
+  dragFeedback: SharedValue<DragFeedback>;
+  onSwipe: (direction: SwipeDirection) => void;
+}
+
+interface CardMotion {
+  panGesture: PanGesture;
+  offset: DerivedValue<Drag>;
+  commitSwipe: (direction: SwipeDirection) => void;
+}
+
+/** Moves one card on the UI thread. React hears of a drag only when it becomes a swipe. */
+export function useCardMotion(options: CardMotionOptions): CardMotion {
+  const { position, cardSize, canLetGo, dragFeedback, onSwipe } = options;
+  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const playHaptic = useHaptics();
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+  const isDeparting = useSharedValue(false);
+  const offset = useDerivedValue(() => ({
+    translationX: offsetX.get(),
+    translationY: offsetY.get(),
+  }));
+
+  // Undo makes a departed card the top card again.
+  useEffect(() => {
+    if (position !== 'top' || !isDeparting.get()) return;
+    isDeparting.set(false);
+    offsetX.set(withSpring(0, RETURN_SPRING));
+    offsetY.set(withSpring(0, RETURN_SPRING));
+  }, [position, isDeparting, offsetX, offsetY]);
+
+  function springBack(): void {
+    'worklet';
+    offsetX.set(withSpring(0, RETURN_SPRING));
+    offsetY.set(withSpring(0, RETURN_SPRING));
+  }
+
+  function commitSwipe(direction: SwipeDirection): void {
+    'worklet';
+    if (isDeparting.get()) return;
+    if (direction === 'left' && !canLetGo) {
+      // The nudge answers a button press, which has not moved the card.
+      const nudge = withTiming(Math.min(offsetX.get(), REJECTION_OFFSET), { duration: 80 });
+      offsetX.set(withSequence(nudge, withSpring(0, RETURN_SPRING)));
+      offsetY.set(withSpring(0, RETURN_SPRING));
+      return;
+    }
+    isDeparting.set(true);
+    const { x, y } = getDirectionVector(direction);
+    offsetX.set(withTiming(offsetX.get() + x * windowWidth * EXIT_WIDTH_RATIO, EXIT_TIMING));
+    offsetY.set(withTiming(offsetY.get() + y * windowHeight, EXIT_TIMING));
+    scheduleOnRN(onSwipe, direction);
+  }
+
+  const panGesture = usePanGesture({
+    testID: `${position}CardPan`,
+    enabled: position === 'top',
+    onUpdate: (drag) => {
+      'worklet';
+      if (isDeparting.get()) return;
+      offsetX.set(drag.translationX);
+      offsetY.set(drag.translationY);
+      const progress = getDragProgress(drag, cardSize);
+      if (progress > 1 && dragFeedback.get().progress <= 1) scheduleOnRN(playHaptic, 'threshold');
+      dragFeedback.set({ direction: getDragDirection(drag), progress });
+    },
+    onDeactivate: (release) => {
+      'worklet';
+      dragFeedback.set(NO_DRAG_FEEDBACK);
+      const direction = resolveSwipeDirection(release, cardSize);
+      if (direction) commitSwipe(direction);
+      else if (!isDeparting.get()) springBack();
+    },
+  });
+
+  return { panGesture, offset, commitSwipe };
+}

@@ -1,0 +1,101 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FavoritesScreen } from '../app/Favorites/FavoritesScreen';
+import { HomeScreen } from '../app/Home/HomeScreen';
+import { ReviewScreen } from '../app/Review/ReviewScreen';
+import { SettingsScreen } from '../app/Settings/SettingsScreen';
+import { Icon } from '../components/Icon';
+import { fixedColors } from '../design/colors';
+import { useColors } from '../design/theme';
+import { typography } from '../design/typography';
+import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { useLocalization } from '../i18n/LocalizationProvider';
+import { selectPendingCount } from '../store/decisions/decisionSelectors';
+import type { TabParamList } from './routes';
+
+const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 999;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function getTabOptions(
+  title: string,
+  icon: 'home' | 'trash' | 'star' | 'settings',
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? icon : `${icon}-outline`}
+        color={focused ? 'accent' : 'textMuted'}
+        size={24}
+      />
+    ),
+  };
+}
+
+function getBadgeText(count: number): string {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+}
+
+export function TabNavigator(): ReactNode {
+  const { t } = useLocalization();
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const pendingCount = useFocusedSelector(selectPendingCount) ?? 0;
+
+  const badgeOptions: BottomTabNavigationOptions | false = pendingCount > 0 && {
+    tabBarBadge: getBadgeText(pendingCount),
+    tabBarAccessibilityLabel: t('tabs.reviewWithCount', { total: pendingCount }),
+  };
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: typography.controlLabel,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarBadgeStyle: {
+          ...typography.controlLabel,
+          lineHeight: 18,
+          start: 19,
+          end: 'auto',
+          top: 0,
+          color: fixedColors.white,
+          backgroundColor: fixedColors.badge,
+        },
+      }}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={getTabOptions(t('tabs.home'), 'home')}
+      />
+      <Tab.Screen
+        name="Review"
+        component={ReviewScreen}
+        options={{ ...getTabOptions(t('tabs.review'), 'trash'), ...badgeOptions }}
+      />
+      <Tab.Screen
+        name="Favorites"
+        component={FavoritesScreen}
+        options={getTabOptions(t('tabs.favorites'), 'star')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={getTabOptions(t('tabs.settings'), 'settings')}
+      />
+    </Tab.Navigator>
+  );
+}
