@@ -33,6 +33,7 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 15_000,
     locale: 'en-GB',
     screenshot: 'only-on-failure',
     launchOptions: {
