@@ -1,5 +1,3 @@
-import { shallowEqual } from 'react-redux';
-
 import {
   INITIAL_DECK_COUNTS,
   normalizeDeckName,
@@ -15,6 +13,7 @@ import {
   selectShuffleRemainingCount,
 } from './deckSelectors';
 import { deckCreated } from './decksSlice';
+import { selectShortcutDeck } from './progressSelectors';
 
 // Each thunk returns the id of the deck to open.
 
@@ -65,9 +64,7 @@ export function prepareShuffleDeck(): AppThunk<string> {
 /** Resumes the unsaved deck with this filter, or creates it. */
 export function prepareShortcutDeck(filter: DeckFilter): AppThunk<string> {
   return (dispatch, getState) => {
-    const deck = getState().decks.find(
-      (candidate) => !candidate.isSaved && shallowEqual(candidate.filter, filter),
-    );
+    const deck = selectShortcutDeck(getState(), filter);
     const includeSwiped = filter.type === 'anniversary';
     return deck?.id ?? dispatch(createDeck({ name: '', filter, includeSwiped, isSaved: false }));
   };

@@ -43,6 +43,13 @@ function isExpired(deck: Deck, newDeck: Deck): boolean {
   );
 }
 
+/** A repeated shuffle overrides `hideSwipedInShuffle`, so a new one must take its place. */
+function restartDecks(decks: Deck[]): Deck[] {
+  return decks
+    .filter((deck) => !(deck.filter.type === 'shuffle' && deck.includeSwiped))
+    .map((deck) => ({ ...deck, ...INITIAL_DECK_COUNTS }));
+}
+
 const decksSlice = createSlice({
   name: 'decks',
   initialState,
@@ -81,7 +88,7 @@ const decksSlice = createSlice({
           countSwipes(decks, { deckId, direction: 'left' }, -count),
         );
       })
-      .addCase(historyReset, (decks) => decks.map((deck) => ({ ...deck, ...INITIAL_DECK_COUNTS })))
+      .addCase(historyReset, restartDecks)
       .addCase(settingsChanged, (decks, { payload: { hideSwipedInShuffle } }) => {
         const shuffleDeck = decks.find((deck) => deck.filter.type === 'shuffle');
         if (shuffleDeck && hideSwipedInShuffle !== undefined) {

@@ -19,7 +19,6 @@ const settingsSlice = createSlice({
     ) {
       Object.assign(settings, payload);
     },
-    /** Dispatch for an album only once its contents are loaded. */
     exclusionFilterAdded(settings, { payload: filter }: PayloadAction<ExclusionFilter>) {
       settings.exclusionFilters = [...withoutFilter(settings, filter), filter];
     },

@@ -150,7 +150,10 @@ export class AppModel {
 
   reset(): void {
     this.history.decisions = {};
-    for (const deck of Object.values(this.history.decks)) deck.cursor = 0;
+    for (const [deckId, deck] of Object.entries(this.history.decks)) {
+      if (deck.isShuffle && deck.includeSwiped) delete this.history.decks[deckId];
+      else deck.cursor = 0;
+    }
   }
 
   restart(): void {

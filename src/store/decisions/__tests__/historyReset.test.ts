@@ -1,8 +1,15 @@
 import { createTestStore, flushPromises } from '../../../../testing/createTestStore';
 import { getDeck, getPendingIds } from '../../../../testing/stateHelpers';
-import { getQueuedIds, openNewDeck, swipeTopCard } from '../../../../testing/swipeHelpers';
+import {
+  finishDeck,
+  getQueuedIds,
+  openNewDeck,
+  swipeTopCard,
+} from '../../../../testing/swipeHelpers';
 import { INITIAL_DECK_COUNTS } from '../../../domain/deck';
 import { historyReset } from '../../actions';
+import { selectShuffleRemainingCount } from '../../decks/deckSelectors';
+import { prepareShuffleDeck } from '../../decks/deckThunks';
 import { selectFavoriteCount } from '../../favorites/favoriteSelectors';
 import { selectStats } from '../../stats/statsSlice';
 import { openSwipeSession } from '../../swipeSession/swipeThunks';
@@ -50,4 +57,17 @@ it('keeps favourites', async () => {
   const { store } = await resetAfterSwipes();
 
   expect(selectFavoriteCount(store.getState())).toBe(1);
+});
+
+it('makes a repeated shuffle hide swiped assets again', async () => {
+  const { store } = await createTestStore();
+  openNewDeck(store);
+  finishDeck(store);
+  store.dispatch(prepareShuffleDeck());
+
+  store.dispatch(historyReset());
+  openNewDeck(store);
+  swipeTopCard(store, 'right');
+
+  expect(selectShuffleRemainingCount(store.getState())).toBe(9);
 });
