@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { LibraryBanners } from '../../components/LibraryBanners';
 import { OptionTile } from '../../components/OptionTile';
+import { ReadErrorState } from '../../components/ReadErrorState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TileGrid } from '../../components/TileGrid';
@@ -12,7 +13,7 @@ import { spacing } from '../../design/layout';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { selectAssetCount } from '../../store/library/librarySelectors';
+import { selectAssetCount, selectHasFirstReadFailed } from '../../store/library/librarySelectors';
 import { AnniversarySection } from './AnniversarySection';
 import { EmptyLibrary } from './EmptyLibrary';
 import { HomeCounts } from './HomeCounts';
@@ -25,6 +26,48 @@ export function HomeScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const isLibraryEmpty = useAppSelector((state) => selectAssetCount(state) === 0);
+  const hasFirstReadFailed = useAppSelector(selectHasFirstReadFailed);
+
+  function renderBody(): ReactNode {
+    if (hasFirstReadFailed) return <ReadErrorState />;
+    if (isLibraryEmpty) {
+      return (
+        <>
+          <LibraryBanners />
+          <View style={styles.sections}>
+            <HomeCounts />
+          </View>
+          <EmptyLibrary />
+        </>
+      );
+    }
+    return (
+      <>
+        <LibraryBanners />{' '}
+        <View style={styles.sections}>
+          <ShuffleCard />
+          <HomeCounts />
+          <TileGrid>
+            <OptionTile
+              icon="options"
+              title={t('builder.title')}
+              subtitle={t('home.customDeckHint')}
+              onPress={() => navigation.navigate('DeckBuilder')}
+            />
+            <OptionTile
+              icon="grid"
+              title={t('timeline.title')}
+              subtitle={t('home.timelineHint')}
+              onPress={() => navigation.navigate('Timeline')}
+            />
+          </TileGrid>
+          <AnniversarySection today={today} />
+          <RecentDecksSection />
+          <StorageSection />
+        </View>
+      </>
+    );
+  }
 
   return (
     <Screen>
@@ -40,37 +83,7 @@ export function HomeScreen(): ReactNode {
             />
           }
         />
-        <LibraryBanners />
-        {isLibraryEmpty ? (
-          <>
-            <View style={styles.sections}>
-              <HomeCounts />
-            </View>
-            <EmptyLibrary />
-          </>
-        ) : (
-          <View style={styles.sections}>
-            <ShuffleCard />
-            <HomeCounts />
-            <TileGrid>
-              <OptionTile
-                icon="options"
-                title={t('builder.title')}
-                subtitle={t('home.customDeckHint')}
-                onPress={() => navigation.navigate('DeckBuilder')}
-              />
-              <OptionTile
-                icon="grid"
-                title={t('timeline.title')}
-                subtitle={t('home.timelineHint')}
-                onPress={() => navigation.navigate('Timeline')}
-              />
-            </TileGrid>
-            <AnniversarySection today={today} />
-            <RecentDecksSection />
-            <StorageSection />
-          </View>
-        )}
+        {renderBody()}
       </ScrollView>
     </Screen>
   );

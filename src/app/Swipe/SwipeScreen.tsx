@@ -9,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectDeck } from '../../store/decks/deckSelectors';
 import { repeatDeck } from '../../store/decks/deckThunks';
-import { selectHasReadFailed, selectIndex } from '../../store/library/librarySelectors';
+import { selectHasFirstReadFailed } from '../../store/library/librarySelectors';
 import { selectSwipeSession } from '../../store/swipeSession/swipeSessionSelectors';
 import { openSwipeSession } from '../../store/swipeSession/swipeThunks';
 import { AlbumUnavailable } from './AlbumUnavailable';
@@ -24,9 +24,7 @@ export function SwipeScreen({ route, navigation }: ScreenProps<'Swipe'>): ReactN
   const deck = useAppSelector((state) => selectDeck(state, deckId));
   const session = useAppSelector((state) => selectSwipeSession(state, deckId));
   const albumStatus = useAlbumContents(deck && getFilterAlbumId(deck.filter))?.status ?? 'ready';
-  const hasFirstReadFailed = useAppSelector(
-    (state) => !selectIndex(state) && selectHasReadFailed(state),
-  );
+  const hasFirstReadFailed = useAppSelector(selectHasFirstReadFailed);
 
   useEffect(() => dispatch(openSwipeSession(deckId)), [deckId, dispatch]);
 

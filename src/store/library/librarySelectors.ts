@@ -20,6 +20,10 @@ export const selectHasAccess = (state: RootState): boolean =>
 
 export const selectHasReadFailed = (state: RootState): boolean => state.library.hasReadFailed;
 
+/** A read failed, and there is no older index to show instead. */
+export const selectHasFirstReadFailed = (state: RootState): boolean =>
+  state.library.hasReadFailed && !state.library.index;
+
 /** Null while the index loads. */
 export const selectAssetCount = (state: RootState): number | null =>
   state.library.index?.assets.length ?? null;
