@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { DarkScreen } from '../../components/DarkScreen';
 import { IconButton } from '../../components/IconButton';
 import { PhotoScreenHeader } from '../../components/PhotoScreenHeader';
-import { PlayButton } from '../../components/PlayButton';
 import { spacing } from '../../design/layout';
 import type { Asset } from '../../domain/asset';
 import { toIsoDate } from '../../domain/dateRange';
@@ -19,7 +18,7 @@ import { selectNewestFavoriteAssets } from '../../store/favorites/favoriteSelect
 import { selectDayAssets } from '../../store/library/librarySelectors';
 import { selectQueuedCards } from '../../store/swipeSession/swipeSessionSelectors';
 import type { RootState } from '../../store/types';
-import { AssetGallery } from './AssetGallery';
+import { AssetPager } from './AssetPager';
 import { useViewerPage } from './useViewerPage';
 import { VideoPlayback } from './VideoPlayback';
 import { ViewerAction } from './ViewerAction';
@@ -44,10 +43,7 @@ export function AssetViewerScreen({ route, navigation }: ScreenProps<'AssetViewe
   const isFocused = useIsFocused();
   const paddingBottom = useBottomPadding();
   const assets = useAppSelector((state) => selectSourceAssets(state, source));
-  const { asset, index, galleryKey, handleGalleryScroll, showPage } = useViewerPage(
-    assets,
-    assetId,
-  );
+  const { asset, index, showPage } = useViewerPage(assets, assetId);
   const [playingAssetId, setPlayingAssetId] = useState(shouldPlay ? assetId : null);
 
   // Playback ends when the user pages on or another screen covers this one.
@@ -85,17 +81,12 @@ export function AssetViewerScreen({ route, navigation }: ScreenProps<'AssetViewe
       {playingAssetId === asset.id ? (
         <VideoPlayback asset={asset} onClose={() => setPlayingAssetId(null)} />
       ) : (
-        <AssetGallery
-          key={galleryKey}
+        <AssetPager
           assets={assets}
           index={index}
-          onIndexChange={handleGalleryScroll}
-          onRetry={() => showPage(index)}
-        >
-          {asset.mediaType === 'video' && (
-            <PlayButton onPress={() => setPlayingAssetId(asset.id)} />
-          )}
-        </AssetGallery>
+          onIndexChange={showPage}
+          onPlay={({ id }) => setPlayingAssetId(id)}
+        />
       )}
       <View style={[styles.footer, { paddingBottom }]}>
         <ViewerDetails

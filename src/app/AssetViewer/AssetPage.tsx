@@ -1,0 +1,113 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
+
+import { AssetImage } from '../../components/AssetImage';
+import { MediaError } from '../../components/MediaError';
+import { PlayButton } from '../../components/PlayButton';
+import { Skeleton } from '../../components/Skeleton';
+import type { Asset } from '../../domain/asset';
+import type { Size } from '../../domain/swipe';
+import { useImageLoadStatus } from '../../hooks/useImageLoadStatus';
+import { getAssetLabel } from '../../i18n/labels';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+
+/** A double tap zooms this far too. A panorama starts as a thin strip, so it needs more. */
+const MAX_SCALE = { default: 4, panorama: 10 };
+const MIN_ZOOMED_SCALE = 1.01;
+
+interface AssetPageProps {
+  asset: Asset;
+  pageSize: Size;
+  isCurrent: boolean;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+  onPlay: () => void;
+}
+
+/** A zoomable photo, or the poster of a video. */
+export function AssetPage({
+  asset,
+  pageSize,
+  isCurrent,
+  isZoomed,
+  onZoomChange,
+  onPlay,
+}: AssetPageProps): ReactNode {
+  const { t, formatter } = useLocalization();
+  const { status, attempt, onLoad, onError, retry } = useImageLoadStatus();
+  // The library's dimensions can be missing or ignore the rotation, so the decoded size is used.
+  const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+  const zoomRef = useRef<ResumableZoomRefType>(null);
+  const wasZoomed = useSharedValue(false);
+  const canZoom = asset.mediaType === 'photo' && status === 'loaded';
+
+  useEffect(() => {
+    if (!isCurrent) zoomRef.current?.reset(false);
+  }, [isCurrent]);
+
+  function handleLoad({ width, height }: Size): void {
+    if (width > 0 && height > 0) setAspectRatio(width / height);
+    onLoad();
+  }
+
+  function handleZoomUpdate({ scale }: { scale: number }): void {
+    'worklet';
+    const isNowZoomed = scale > MIN_ZOOMED_SCALE;
+    if (isNowZoomed === wasZoomed.get()) return;
+    wasZoomed.set(isNowZoomed);
+    scheduleOnRN(onZoomChange, isNowZoomed);
+  }
+
+  return (
+    <>
+      <ResumableZoom
+        ref={zoomRef}
+        extendGestures
+        maxScale={asset.subtype === 'panorama' ? MAX_SCALE.panorama : MAX_SCALE.default}
+        panEnabled={isZoomed}
+        pinchEnabled={canZoom}
+        tapsEnabled={canZoom}
+        onUpdate={handleZoomUpdate}
+      >
+        {/* Sized to the image, because the pan bounds come from this view. */}
+        <View
+          key={attempt}
+          accessible
+          role="img"
+          aria-label={getAssetLabel(asset, t, formatter)}
+          style={[
+            aspectRatio === null ? pageSize : fitContainer(aspectRatio, pageSize),
+            status === 'failed' && styles.failed,
+          ]}
+        >
+          {status === 'loading' && <Skeleton style={StyleSheet.absoluteFill} />}
+          <AssetImage
+            asset={asset}
+            resolution="screen"
+            contentFit="contain"
+            onLoad={handleLoad}
+            onError={onError}
+          />
+          {/* A full-size bitmap takes tens of megabytes, so it exists only while zoomed. */}
+          {isZoomed && (
+            <AssetImage asset={asset} resolution="screen" contentFit="contain" isFullResolution />
+          )}
+        </View>
+      </ResumableZoom>
+      {asset.mediaType === 'video' && <PlayButton onPress={onPlay} />}
+      {asset.mediaType === 'photo' && status === 'failed' && (
+        <MediaError
+          message={t('asset.loadFailed')}
+          actions={[{ label: t('common.tryAgain'), onPress: retry }]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failed: { opacity: 0 },
+});
