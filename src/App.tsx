@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
@@ -23,6 +23,11 @@ function SettingsProvider({ children }: { children: ReactNode }): ReactNode {
   const language = useAppSelector((state) => state.settings.language);
   const systemColorScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+
+  // Native views, such as the date dialog and Android's navigation bar, follow this override.
+  useEffect(() => {
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
 
   return (
     <ColorSchemeContext value={colorScheme}>

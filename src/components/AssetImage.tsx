@@ -27,7 +27,7 @@ export function AssetImage({ isFullResolution = false, ...props }: AssetImagePro
       blurRadius={blurRadius}
       allowDownscaling={!isFullResolution}
       draggable={false}
-      alt=""
+      accessibilityLabel=""
       onLoad={({ source }) => onLoad?.(source)}
       onError={() => onError?.()}
       style={StyleSheet.absoluteFill}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getTint } from '../design/colors';
 import { radius, spacing } from '../design/layout';
 import { createThemedStyles } from '../design/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { joinLabels } from '../i18n/labels';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
@@ -13,6 +14,7 @@ import { Touchable } from './Touchable';
 interface OptionTileProps {
   icon: IconName;
   title: string;
+  /** A hint, left out where it does not fit. */
   subtitle?: string;
   /** Makes the tile one of a group of choices. */
   isSelected?: boolean;
@@ -27,6 +29,7 @@ export function OptionTile({
   onPress,
 }: OptionTileProps): ReactNode {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -40,7 +43,7 @@ export function OptionTile({
         <AppText variant="detailStrong" color={isSelected ? 'accent' : 'text'}>
           {title}
         </AppText>
-        {subtitle && (
+        {subtitle && !isNarrow && (
           <AppText variant="caption" color="textMuted">
             {subtitle}
           </AppText>
@@ -56,7 +59,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
-    minHeight: 60,
+    minHeight: 56,
     paddingVertical: spacing.small,
     paddingLeft: 9,
     paddingRight: 2,

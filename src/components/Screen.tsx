@@ -20,7 +20,7 @@ export function Screen({ hasGlow = false, children }: ScreenProps): ReactNode {
       {hasGlow && (
         <Image
           source={require('../../assets/glow.png')}
-          alt=""
+          accessibilityLabel=""
           contentFit="fill"
           style={[styles.glow, { opacity: glowOpacity }]}
         />

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../design/layout';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { AppText } from './AppText';
+
+const TITLE_VARIANTS = { tab: 'title', stack: 'heading' } as const;
+const NARROW_TITLE_VARIANTS = { tab: 'heading', stack: 'section' } as const;
 
 interface ScreenHeaderProps {
   title: string;
@@ -14,6 +18,7 @@ interface ScreenHeaderProps {
 }
 
 export function ScreenHeader({ title, overline, leading, trailing }: ScreenHeaderProps): ReactNode {
+  const variants = useIsNarrow() ? NARROW_TITLE_VARIANTS : TITLE_VARIANTS;
   return (
     <View style={styles.header}>
       {leading}
@@ -23,7 +28,7 @@ export function ScreenHeader({ title, overline, leading, trailing }: ScreenHeade
             {overline}
           </AppText>
         )}
-        <AppText role="heading" variant={leading ? 'heading' : 'title'}>
+        <AppText role="heading" variant={leading ? variants.stack : variants.tab} isConstrained>
           {title}
         </AppText>
       </View>
@@ -37,9 +42,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium,
-    minHeight: 68,
+    minHeight: 64,
     paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.medium,
+    paddingVertical: 10,
   },
   titles: { flex: 1 },
 });

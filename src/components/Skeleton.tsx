@@ -7,7 +7,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { withAlpha } from '../design/colors';
 import { createThemedStyles } from '../design/theme';
 import { useLocalization } from '../i18n/LocalizationProvider';
 
@@ -33,5 +32,5 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }): ReactNode 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  skeleton: { borderRadius: 8, backgroundColor: withAlpha(colors.textMuted, 0.2) },
+  skeleton: { borderRadius: 8, backgroundColor: colors.surfaceRaised },
 }));

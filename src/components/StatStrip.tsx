@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../design/colors';
-import { radius, spacing } from '../design/layout';
+import { radius } from '../design/layout';
 import { createThemedStyles } from '../design/theme';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { AppText } from './AppText';
@@ -33,11 +33,11 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactNode {
             {value === null ? (
               <Skeleton style={styles.skeleton} />
             ) : (
-              <AppText variant="monoLarge" color={color}>
+              <AppText variant="monoLarge" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {text}
               </AppText>
             )}
-            <AppText variant="label" color="textMuted" isCentered isConstrained>
+            <AppText variant="label" color="textMuted" isCentered maxFontSizeMultiplier={1}>
               {label}
             </AppText>
           </View>
@@ -55,11 +55,10 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   stat: {
-    flexGrow: 1,
-    flexShrink: 1,
+    flex: 1,
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: spacing.tiny,
+    paddingHorizontal: 2,
   },
   dividedStat: { borderLeftWidth: 1, borderLeftColor: colors.border },
   skeleton: { width: 44, height: 22, marginVertical: 3 },

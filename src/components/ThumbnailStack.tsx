@@ -49,7 +49,7 @@ export function ThumbnailStack({ width, assets = [] }: ThumbnailStackProps): Rea
             {asset || assets === null ? (
               <Thumbnail asset={asset} style={imageStyle} />
             ) : (
-              <Image source={artwork} alt="" style={imageStyle} />
+              <Image source={artwork} accessibilityLabel="" style={imageStyle} />
             )}
           </View>
         );

@@ -25,5 +25,5 @@ export const COMPACT_WINDOW_HEIGHT = 700;
 
 export const shadows = {
   print: '0 6px 18px rgba(0, 0, 0, 0.35)',
-  floating: '0 8px 28px rgba(0, 0, 0, 0.4)',
+  floating: '0 6px 24px rgba(0, 0, 0, 0.22)',
 } as const;

@@ -25,6 +25,10 @@ function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function formatDuration(durationMs: number): string {
   const totalSeconds = Math.round(durationMs / 1000);
   const hours = Math.floor(totalSeconds / 3600);
@@ -71,7 +75,7 @@ export class Formatter {
   }
 
   formatSizeEstimate(bytes: number): string {
-    return this.t('size.estimate', { size: this.formatBytes(bytes) });
+    return preventLineBreaks(this.t('size.estimate', { size: this.formatBytes(bytes) }));
   }
 
   formatDate(date: IsoDate | number, patternName: DatePatternName = 'full'): string {
@@ -103,7 +107,9 @@ export class Formatter {
 
   formatRangeBounds({ rangeStart, rangeEnd }: DateRange): string {
     if (rangeStart === rangeEnd) return this.formatDate(rangeStart);
-    return `${this.formatDate(rangeStart, 'short')} – ${this.formatDate(rangeEnd, 'short')}`;
+    return [rangeStart, rangeEnd]
+      .map((date) => preventLineBreaks(this.formatDate(date, 'short')))
+      .join(' – ');
   }
 
   /** Names a whole year, summer or month as such, and any other range by its bounds. */

@@ -13,7 +13,8 @@ interface ChipProps {
   labelVariant?: TextVariant;
   detail?: string;
   accessibilityLabel?: string;
-  isSelected: boolean;
+  /** Undefined for a chip that acts at once and keeps no state. */
+  isSelected?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -31,7 +32,7 @@ export function Chip({
   const styles = useStyles();
   return (
     <Touchable
-      role="radio"
+      role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
       onPress={onPress}

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlbumList } from '../../components/AlbumList';
 import { LabeledSection } from '../../components/LabeledSection';
-import { RowGroup } from '../../components/RowGroup';
-import { spacing } from '../../design/layout';
+import { radius, spacing } from '../../design/layout';
 import type { AlbumFilter, Category, CategoryFilter } from '../../domain/deckFilter';
 import { useCapabilities } from '../../hooks/useServices';
+import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { CategoryRow } from './CategoryRow';
+import { Chip } from './Chip';
+import { useCategoryCountLabel } from './useCategoryCountLabel';
 
 const CATEGORIES: readonly Category[] = [
   'screenshot',
@@ -17,6 +18,27 @@ const CATEGORIES: readonly Category[] = [
   'panorama',
   'livePhoto',
 ];
+
+function CategoryChip({
+  filter,
+  onPress,
+}: {
+  filter: CategoryFilter;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useLocalization();
+  const label = t(`category.${filter.category}`);
+  const countLabel = useCategoryCountLabel(filter);
+  return (
+    <Chip
+      label={label}
+      detail={countLabel}
+      accessibilityLabel={joinLabels([label, countLabel])}
+      onPress={onPress}
+      style={styles.chip}
+    />
+  );
+}
 
 interface CollectionPickerProps {
   /** Scrolls away with the list. */
@@ -40,15 +62,15 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
         <View style={styles.header}>
           {header}
           <LabeledSection label={t('builder.categories')}>
-            <RowGroup>
+            <View style={styles.chips}>
               {filters.map((filter) => (
-                <CategoryRow
+                <CategoryChip
                   key={filter.category}
                   filter={filter}
                   onPress={() => onSelect(filter)}
                 />
               ))}
-            </RowGroup>
+            </View>
           </LabeledSection>
           <LabeledSection label={t('albums.title')} />
         </View>
@@ -58,5 +80,7 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingBottom: spacing.small },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  chip: { flexGrow: 1, borderRadius: radius.control },
+  header: { gap: spacing.large, paddingHorizontal: spacing.screen, paddingBottom: spacing.small },
 });

@@ -98,5 +98,5 @@ export function DeckBuilderScreen({ navigation }: ScreenProps<'DeckBuilder'>): R
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  form: { gap: spacing.screen, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
+  form: { gap: spacing.large, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
 });

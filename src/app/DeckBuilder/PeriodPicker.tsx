@@ -20,7 +20,11 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
   const { t, formatter } = useLocalization();
   return (
     <LabeledSection label={t('builder.period')}>
-      <View role="radiogroup" aria-label={t('builder.period')} style={styles.chips}>
+      <View
+        role="radiogroup"
+        aria-label={t('builder.period')}
+        style={[styles.chips, styles.presets]}
+      >
         {PERIOD_PRESETS.map((preset) => (
           <Chip
             key={preset}
@@ -59,5 +63,6 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+  presets: { marginBottom: spacing.tiny },
   month: { flexGrow: 1, flexBasis: '21%', paddingHorizontal: 0, borderRadius: radius.thumbnail },
 });

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { DateRangeFields } from '../../components/DateRangeFields';
 import { LabeledSection } from '../../components/LabeledSection';
+import { spacing } from '../../design/layout';
 import { getLastSevenDaysRange } from '../../domain/dateRange';
 import { createRangeFilter } from '../../domain/deckFilter';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -24,7 +25,11 @@ export function RangeExclusionForm({ onClose }: { onClose: () => void }): ReactN
   return (
     <LabeledSection label={t('exclusions.addRange')}>
       <DateRangeFields range={range} onChange={setRange} />
-      <Button label={t('exclusions.confirmRange')} onPress={addFilter} />
+      <Button
+        label={t('exclusions.confirmRange')}
+        onPress={addFilter}
+        style={{ marginTop: spacing.small }}
+      />
       <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
     </LabeledSection>
   );

@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.small,
     minHeight: 164,
     paddingVertical: spacing.large,
     paddingLeft: spacing.screen,

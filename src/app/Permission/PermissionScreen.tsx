@@ -35,9 +35,11 @@ export function PermissionScreen(): ReactNode {
   return (
     <Screen hasGlow>
       <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
-        <View style={styles.artwork}>
-          <ThumbnailStack width={artworkWidth} />
-        </View>
+        {!(isCompact && isDenied) && (
+          <View style={styles.artwork}>
+            <ThumbnailStack width={artworkWidth} />
+          </View>
+        )}
         <View style={styles.headline}>
           <AppText variant="monoCaption" color="accent" style={styles.brand}>
             RIFFLE

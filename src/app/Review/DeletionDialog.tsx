@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import type { ButtonProps } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { IconTile } from '../../components/IconTile';
+import { spacing } from '../../design/layout';
 import { useCapabilities } from '../../hooks/useServices';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { DeletionResult } from '../../store/deletion/deletePendingAssets';
@@ -72,15 +74,15 @@ function ResultDialog({
       title={
         hasDeleted ? t('review.deletedTitle', { count: deleted.count }) : t('review.failedTitle')
       }
-      message={sentences.filter(Boolean).join(' ')}
       actions={[{ label: t('common.done'), onPress: onClose }]}
       onClose={onClose}
     >
-      {hasDeleted && (
-        <View style={styles.size}>
-          <SizeEstimate bytes={deleted.estimatedBytes} />
-        </View>
-      )}
+      <View style={styles.summary}>
+        {hasDeleted && <SizeEstimate bytes={deleted.estimatedBytes} />}
+        <AppText variant="detail" color="textMuted" isCentered>
+          {sentences.filter(Boolean).join(' ')}
+        </AppText>
+      </View>
     </Dialog>
   );
 }
@@ -93,5 +95,5 @@ export function DeletionDialog({ deletion }: { deletion: Deletion }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  size: { alignItems: 'center' },
+  summary: { alignItems: 'center', gap: spacing.small, marginTop: -spacing.small },
 });

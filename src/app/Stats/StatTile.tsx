@@ -7,6 +7,7 @@ import { IconTile } from '../../components/IconTile';
 import type { ColorName } from '../../design/colors';
 import { radius, spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 
 interface StatTileProps {
   icon: IconName;
@@ -17,9 +18,10 @@ interface StatTileProps {
 
 export function StatTile({ icon, color, label, value }: StatTileProps): ReactNode {
   const styles = useStyles();
+  const iconSize = useIsNarrow() ? 28 : 36;
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
-      <IconTile icon={icon} color={color} />
+      <IconTile icon={icon} color={color} size={iconSize} />
       <View style={styles.texts}>
         <AppText variant="monoBody">{value}</AppText>
         <AppText variant="caption" color="textMuted">

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   backdrop: {
     width: `${100 / BACKDROP_SCALE}%`,
     height: `${100 / BACKDROP_SCALE}%`,
-    opacity: 0.45,
+    opacity: 0.32,
     // The excess pushes the blur's faded edges out of the card.
     transform: [{ scale: BACKDROP_SCALE * 1.4 }],
   },

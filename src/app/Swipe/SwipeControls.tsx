@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -100,7 +101,12 @@ export function SwipeControls({
   );
 
   return (
-    <View style={[styles.controls, { paddingBottom }]}>
+    // A card that is dragged down fades out behind the labels.
+    <LinearGradient
+      colors={[withAlpha(colors.background, 0), colors.background]}
+      locations={[0, 0.45]}
+      style={[styles.controls, { paddingBottom }]}
+    >
       {renderSwipeControl('left')}
       {renderSwipeControl('down')}
       <Control label={t('swipe.undo')} disabled={!canUndo} onPress={() => dispatch(undoSwipe())}>
@@ -110,7 +116,7 @@ export function SwipeControls({
       </Control>
       {renderSwipeControl('up')}
       {renderSwipeControl('right')}
-    </View>
+    </LinearGradient>
   );
 }
 

@@ -50,7 +50,7 @@ export function MonthTile({ year, timelineMonth }: MonthTileProps): ReactNode {
         t('timeline.progress', { swipedTotal: swipedCount, total: assetCount }),
       ])}
       onPress={() => openShortcut(createRangeFilter(range))}
-      style={styles.tile}
+      style={[styles.tile, styles.filledTile]}
     >
       <ColorSchemeContext value="dark">
         <Thumbnail asset={cover} style={StyleSheet.absoluteFill} />
@@ -83,11 +83,13 @@ export function MonthTile({ year, timelineMonth }: MonthTileProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     justifyContent: 'flex-end',
-    aspectRatio: 0.9,
     borderRadius: radius.thumbnail,
     overflow: 'hidden',
   },
+  filledTile: { aspectRatio: 0.9 },
+  // Grows to its row's height, so a row of empty months stays low.
   emptyTile: {
+    flexGrow: 1,
     padding: spacing.small,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -14,15 +14,15 @@ import { splitIntoChunks } from '../../domain/chunk';
 import type { TimelineYear } from '../../domain/timeline';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectTimeline } from '../../store/decks/shortcutSelectors';
 import { MonthTile } from './MonthTile';
 
-const COLUMN_COUNT = 4;
-
 function YearSection({ timelineYear }: { timelineYear: TimelineYear }): ReactNode {
   const { t } = useLocalization();
+  const columnCount = useIsNarrow() ? 3 : 4;
   const { year, months, assetCount, swipedCount } = timelineYear;
   return (
     <View style={styles.year}>
@@ -34,7 +34,7 @@ function YearSection({ timelineYear }: { timelineYear: TimelineYear }): ReactNod
           {t('timeline.progress', { swipedTotal: swipedCount, total: assetCount })}
         </AppText>
       </View>
-      {splitIntoChunks(months, COLUMN_COUNT).map((row, rowIndex) => (
+      {splitIntoChunks(months, columnCount).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((timelineMonth) => (
             <View key={timelineMonth.month} style={styles.cell}>

@@ -281,7 +281,7 @@ export const ru: Translation<'few' | 'many'> = {
     rescuedTotal: 'Возвращено',
     deletedTotal: 'Удалено',
     spaceCleared: 'Освобождено места',
-    nothingCleared: 'Пока нисколько',
+    nothingCleared: 'Пока ничего',
     activity: 'За 14 дней',
     swipeCount_one: '{{count, number}} свайп',
     swipeCount_few: '{{count, number}} свайпа',
