@@ -151,6 +151,8 @@ describe('formatRangeName', () => {
   it('names any other range by its bounds', () => {
     const range = { rangeStart: '2020-02-01', rangeEnd: '2020-02-28' };
 
-    expect(createFormatter('en').formatRangeName(range)).toBe('1 Feb 2020 – 28 Feb 2020');
+    expect(createFormatter('en').formatRangeName(range)).toBe(
+      '1\u00A0Feb\u00A02020 – 28\u00A0Feb\u00A02020',
+    );
   });
 });
