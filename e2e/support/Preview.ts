@@ -33,6 +33,12 @@ export class Preview {
     await this.page.waitForFunction(() => window.preview !== undefined);
   }
 
+  /** A read queues behind the app's writes, so the reload does not cut one short. */
+  async reload(): Promise<void> {
+    await this.page.evaluate(() => window.preview.storage.multiGet(['']));
+    await this.page.reload();
+  }
+
   /** Matches the whole label, or the part before its first comma. */
   getByLabel(role: Parameters<Page['getByRole']>[0], label: string): Locator {
     const escapedLabel = label.replace(/[.*+?^${}()|[\]\\]/g, '\\$&').replace(/\s/g, '\\s');

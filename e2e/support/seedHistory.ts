@@ -122,7 +122,7 @@ export async function seedHistory(preview: Preview, counts?: HistoryCounts): Pro
         .map(({ id }) => id),
     },
   );
-  await preview.page.reload();
+  await preview.reload();
   await preview.getByLabel('heading', preview.t('home.title')).waitFor();
   await preview.waitForLoading();
 }

@@ -7,7 +7,7 @@ import type { Tour } from './Tour';
 async function reloadWithStoredValue(preview: Preview, key: string, json: string): Promise<void> {
   const entry: [string, string] = [key, json];
   await preview.page.evaluate((stored) => window.preview.storage.multiSet([stored]), entry);
-  await preview.page.reload();
+  await preview.reload();
 }
 
 async function waitForText(preview: Preview, text: string): Promise<void> {

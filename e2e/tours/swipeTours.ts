@@ -43,7 +43,7 @@ export const SWIPE_TOURS: Record<string, Tour> = {
     await capture('swipe-favorite-failure-toast');
     await preview.goBack();
     await page.route('**/media/**/*.jpg', (route) => route.fulfill({ body: 'not an image' }));
-    await page.reload();
+    await preview.reload();
     await preview.startShuffle();
     await capture('swipe-image-error');
   },
@@ -51,7 +51,9 @@ export const SWIPE_TOURS: Record<string, Tour> = {
   async anniversary(preview, capture) {
     const { t, page } = preview;
     await openWithHistory(preview);
-    const allYearsButton = page.getByRole('button', { name: t('home.allYears') });
+    const allYearsButton = page.getByRole('button', {
+      name: new RegExp(`, ${t('home.allYears')},`),
+    });
     if ((await allYearsButton.count()) === 0) return;
     await allYearsButton.click();
     await preview.swipe('left');
