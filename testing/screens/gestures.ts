@@ -6,9 +6,10 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getDirectionVector, type Drag, type SwipeDirection } from '../../src/domain/swipe';
 import { flushUpdates } from './timers';
 
-/** No layout runs in Jest, so a card keeps the size of the window. */
+/** No layout runs in Jest, so a card or page keeps the size of the window. */
 const CARD_SIZE = Dimensions.get('window');
 const SWIPE_DISTANCE_RATIO = 0.5;
+const PAGING_DISTANCE_RATIO = 0.8;
 
 interface DragOptions {
   /** Points per second at the release, along the drag. */
@@ -25,8 +26,9 @@ export function createDrag(direction: SwipeDirection, distanceRatio: number): Dr
   };
 }
 
-/** Drags the top card and releases it. The animation that follows is still running afterwards. */
-export async function dragCard(
+/** The animation that follows the release is still running afterwards. */
+async function firePan(
+  gestureTestId: string,
   direction: SwipeDirection,
   distanceRatio: number,
   { velocity = 0, endState = State.END }: DragOptions = {},
@@ -34,7 +36,7 @@ export async function dragCard(
   const { x, y } = getDirectionVector(direction);
   const drag = createDrag(direction, distanceRatio);
   await act(() =>
-    fireGestureHandler(getByGestureTestId('topCardPan'), [
+    fireGestureHandler(getByGestureTestId(gestureTestId), [
       { state: State.BEGAN, ...createDrag(direction, 0) },
       { state: State.ACTIVE, ...createDrag(direction, 0) },
       { state: State.ACTIVE, ...createDrag(direction, distanceRatio / 2) },
@@ -43,6 +45,19 @@ export async function dragCard(
     ]),
   );
   await flushUpdates();
+}
+
+export function dragCard(
+  direction: SwipeDirection,
+  distanceRatio: number,
+  options?: DragOptions,
+): Promise<void> {
+  return firePan('topCardPan', direction, distanceRatio, options);
+}
+
+/** Drags the full view most of the way to the neighbouring page. */
+export function dragPage(direction: 'left' | 'right', options?: DragOptions): Promise<void> {
+  return firePan('pagerPan', direction, PAGING_DISTANCE_RATIO, options);
 }
 
 /** Drags one card past the threshold for each of `directions`. */

@@ -32,8 +32,11 @@ export function getStat(label: Name): TestInstance {
   return screen.getByRole('group', { name: label });
 }
 
+/** Like the queries, this reads a no-break space as a space. */
 export function getLabels(elements: readonly TestInstance[]): string[] {
-  return elements.map((element) => element.props.accessibilityLabel ?? element.props['aria-label']);
+  return elements.map(({ props }) =>
+    (props.accessibilityLabel ?? props['aria-label']).replace(/\s/g, ' '),
+  );
 }
 
 /** The ids of the photos drawn inside `container`, each once, in tree order. */
@@ -57,6 +60,11 @@ export function getTopCardId(): string {
   const [assetId] = getImageIds(getTopCard());
   if (assetId === undefined) throw new Error('The top card shows no photo.');
   return assetId;
+}
+
+/** Under Jest, Reanimated writes the current frame of an animated style to this prop. */
+export function getTopCardTransform(): unknown {
+  return getTopCard().props.jestAnimatedStyle.value.transform;
 }
 
 function getTiles(): TestInstance[] {

@@ -1,7 +1,6 @@
 import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { Platform } from 'react-native';
-import { setUpTests } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DevicePlatform } from '../../dev/fakes/FakeDevice';
@@ -19,7 +18,6 @@ import { parseLocalTime } from '../factories';
 import { letGoOldestAssets } from '../swipeHelpers';
 import { advanceTime, flushUpdates } from './timers';
 
-setUpTests();
 jest.mock('expo-image', () => jest.requireActual('./imageMock'));
 jest.mock('expo-video', () => jest.requireActual('./videoMock'));
 
