@@ -1,0 +1,90 @@
+import { createMetadataAt } from '../../../../testing/factories';
+import { openTab, pressButton } from '../../../../testing/screens/actions';
+import { pickDate } from '../../../../testing/screens/datePicker';
+import { getButton, getImageIds } from '../../../../testing/screens/queries';
+import { renderApp, type TestApp } from '../../../../testing/screens/renderApp';
+import { openNewDeck } from '../../../../testing/swipeHelpers';
+
+// Screen tests start on 14 October 2026, so both photos belong to "On this day".
+const LIBRARY = {
+  assets: [
+    createMetadataAt('2019-10-14T12:00', { id: 'hidden' }),
+    createMetadataAt('2022-10-14T12:00', { id: 'visible' }),
+  ],
+  albums: [{ id: 'private', title: 'Private', assetIds: ['hidden'] }],
+};
+
+async function openExclusionFilters(): Promise<void> {
+  await openTab('Settings');
+  await pressButton(/^Never show/);
+}
+
+async function returnToHome(): Promise<void> {
+  await pressButton('Back');
+  await openTab('Home');
+}
+
+async function excludeAlbum(): Promise<void> {
+  await pressButton('Hide an album', /^Private/);
+}
+
+async function excludeDateRange(app: TestApp): Promise<void> {
+  await pressButton('Hide a date range', /^From/);
+  await pickDate(app, '2019-01-01');
+  await pressButton(/^To,/);
+  await pickDate(app, '2019-12-31');
+  await pressButton('Hide these dates');
+}
+
+describe.each([
+  { filterType: 'album', addFilter: excludeAlbum },
+  { filterType: 'date range', addFilter: excludeDateRange },
+])('a hidden $filterType', ({ addFilter }) => {
+  let app: TestApp;
+
+  beforeEach(async () => {
+    // The saved deck would take the oldest photo as its cover.
+    app = await renderApp({ ...LIBRARY, seedHistory: (store) => openNewDeck(store) });
+    await openExclusionFilters();
+    await addFilter(app);
+  });
+
+  it('leaves the shuffle and "On this day"', async () => {
+    await returnToHome();
+
+    expect(getButton(/^Random Shuffle, 1 still to see/)).toBeOnTheScreen();
+    expect(getButton('On this day, All years, 1 photo')).toBeOnTheScreen();
+  });
+
+  it('is on no cover', async () => {
+    await returnToHome();
+
+    expect(getImageIds()).toEqual(['visible']);
+  });
+
+  it('is on no cover while the next launch is indexing', async () => {
+    app.photoLibrary.operations.getAllAssets.hold();
+
+    await app.restart();
+
+    expect(getImageIds()).toEqual(['visible']);
+  });
+
+  it('returns after "Show again"', async () => {
+    await pressButton(/Show again$/);
+    await returnToHome();
+
+    expect(getButton(/^Random Shuffle, 2 still to see/)).toBeOnTheScreen();
+  });
+});
+
+describe('the date range form', () => {
+  it('hides nothing when it is cancelled', async () => {
+    await renderApp(LIBRARY);
+    await openExclusionFilters();
+
+    await pressButton('Hide a date range', 'Cancel', 'Back');
+
+    expect(getButton('Never show, Nothing hidden')).toBeOnTheScreen();
+  });
+});
