@@ -51,6 +51,8 @@ export default defineConfig({
   webServer: {
     command: `npm run dev -- --port ${port}`,
     url: baseURL,
+    // Turns reloading off, so that an edit cannot disturb a run.
+    env: { CI: '1' },
     reuseExistingServer: !isCi,
     timeout: 300_000,
   },

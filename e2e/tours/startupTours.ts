@@ -87,6 +87,7 @@ export const STARTUP_TOURS: Record<string, Tour> = {
     await waitForText(preview, t('error.readFailedTitle'));
     await capture('storage-read-error');
     await preview.open();
+    await waitForText(preview, t('home.title'));
     await reloadWithStoredValue(preview, getCollectionKey('decks'), '{');
     await waitForText(preview, t('error.unreadableTitle'));
     await capture('storage-unreadable-dialog');

@@ -5,13 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../hooks/useServices';
 import type { VideoPosterProps } from '../services/Services';
 
-interface AssetImageProps extends Omit<VideoPosterProps, 'style'> {
-  /** Decodes a photo at its own size instead of the view's, for zooming. */
-  isFullResolution?: boolean;
-}
-
 /** Fills its parent with a photo, or with the poster frame of a video. */
-export function AssetImage({ isFullResolution = false, ...props }: AssetImageProps): ReactNode {
+export function AssetImage(props: Omit<VideoPosterProps, 'style'>): ReactNode {
   const { VideoPoster } = useServices();
   const { asset, contentFit, blurRadius, onLoad, onError } = props;
   if (asset.mediaType === 'video')
@@ -25,7 +20,6 @@ export function AssetImage({ isFullResolution = false, ...props }: AssetImagePro
       cachePolicy="memory"
       contentFit={contentFit}
       blurRadius={blurRadius}
-      allowDownscaling={!isFullResolution}
       draggable={false}
       accessibilityLabel=""
       onLoad={({ source }) => onLoad?.(source)}

@@ -63,7 +63,7 @@ export function DeckRow({ deck, onShowOptions }: DeckRowProps): ReactNode {
       <Thumbnail asset={cover} placeholderIcon="albums-outline" style={styles.cover} />
       <View style={styles.body}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={3}>
             {name}
           </AppText>
           {progress && (
@@ -85,8 +85,9 @@ const styles = StyleSheet.create({
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.small,
+    columnGap: spacing.small,
   },
   progress: { flexShrink: 0 },
   skeleton: { height: 4 },

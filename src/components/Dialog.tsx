@@ -56,7 +56,7 @@ export function Dialog({
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
             {artwork && <View style={styles.artwork}>{artwork}</View>}
             <View style={styles.stack}>
-              <AppText role="heading" variant="section" isCentered>
+              <AppText role="heading" variant="section" isCentered isConstrained>
                 {title}
               </AppText>
               {message && (

@@ -36,7 +36,7 @@ export function EmptyState({
           <Icon name={icon} color="onFill" size={24} />
         </View>
       </View>
-      <AppText role="heading" variant="section" isCentered>
+      <AppText role="heading" variant="section" isCentered isConstrained>
         {title}
       </AppText>
       <AppText variant="detail" color="textMuted" isCentered>

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../design/layout';
 import { AppText } from './AppText';
@@ -18,6 +18,10 @@ export function PhotoScreenHeader({
   position,
   trailing,
 }: PhotoScreenHeaderProps): ReactNode {
+  useEffect(() => {
+    if (position) AccessibilityInfo.announceForAccessibility(position);
+  }, [position]);
+
   return (
     <View style={styles.header}>
       <View style={styles.side}>
@@ -28,13 +32,7 @@ export function PhotoScreenHeader({
           {title}
         </AppText>
         {position && (
-          <AppText
-            variant="monoCaption"
-            color="textMuted"
-            isCentered
-            isConstrained
-            aria-live="polite"
-          >
+          <AppText variant="monoCaption" color="textMuted" isCentered isConstrained>
             {position}
           </AppText>
         )}

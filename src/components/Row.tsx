@@ -3,6 +3,7 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import type { ColorName } from '../design/colors';
 import { spacing } from '../design/layout';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { joinLabels } from '../i18n/labels';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -12,6 +13,7 @@ interface RowProps extends Pick<PressableProps, 'onPress' | 'disabled' | 'role' 
   title: string;
   subtitle?: string;
   titleColor?: ColorName;
+  /** Left out at large text sizes, where the words need the room. */
   leading?: ReactNode;
   /** Text that names the row's action, in place of the chevron. */
   actionLabel?: string;
@@ -30,13 +32,20 @@ export function Row({
   isCompact = false,
   ...touchableProps
 }: RowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const action = actionLabel && (
+    <AppText variant="detailStrong" color="accent" style={!hasLargeText && styles.trailingAction}>
+      {actionLabel}
+    </AppText>
+  );
+
   return (
     <Touchable
       aria-label={joinLabels([title, subtitle, actionLabel])}
       style={[styles.row, isCompact && styles.compactRow]}
       {...touchableProps}
     >
-      {leading}
+      {!hasLargeText && leading}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" color={titleColor}>
           {title}
@@ -46,14 +55,11 @@ export function Row({
             {subtitle}
           </AppText>
         )}
+        {hasLargeText && action}
       </View>
-      {actionLabel ? (
-        <AppText variant="detailStrong" color="accent" isConstrained style={styles.action}>
-          {actionLabel}
-        </AppText>
-      ) : (
-        (trailing ?? <Icon name="chevron-forward" color="textMuted" size={18} />)
-      )}
+      {actionLabel
+        ? !hasLargeText && action
+        : (trailing ?? <Icon name="chevron-forward" color="textMuted" size={18} />)}
     </Touchable>
   );
 }
@@ -69,5 +75,5 @@ const styles = StyleSheet.create({
   },
   compactRow: { minHeight: 48 },
   texts: { flex: 1 },
-  action: { maxWidth: '40%', textAlign: 'right' },
+  trailingAction: { maxWidth: '40%', textAlign: 'right' },
 });

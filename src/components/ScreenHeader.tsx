@@ -21,16 +21,18 @@ export function ScreenHeader({ title, overline, leading, trailing }: ScreenHeade
   const variants = useIsNarrow() ? NARROW_TITLE_VARIANTS : TITLE_VARIANTS;
   return (
     <View style={styles.header}>
-      {leading}
-      <View style={styles.titles}>
-        {overline && (
-          <AppText variant="detailStrong" color="textMuted" isConstrained>
-            {overline}
+      <View style={styles.main}>
+        {leading}
+        <View style={styles.titles}>
+          {overline && (
+            <AppText variant="detailStrong" color="textMuted" isConstrained>
+              {overline}
+            </AppText>
+          )}
+          <AppText role="heading" variant={leading ? variants.stack : variants.tab} isConstrained>
+            {title}
           </AppText>
-        )}
-        <AppText role="heading" variant={leading ? variants.stack : variants.tab} isConstrained>
-          {title}
-        </AppText>
+        </View>
       </View>
       {trailing}
     </View>
@@ -40,11 +42,22 @@ export function ScreenHeader({ title, overline, leading, trailing }: ScreenHeade
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.medium,
+    alignContent: 'center',
+    columnGap: spacing.small,
+    rowGap: spacing.tiny,
     minHeight: 64,
     paddingHorizontal: spacing.screen,
     paddingVertical: 10,
   },
-  titles: { flex: 1 },
+  // Keeps its words whole: where they and `trailing` do not fit one line, `trailing` wraps.
+  main: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    maxWidth: '100%',
+  },
+  titles: { flexShrink: 1 },
 });

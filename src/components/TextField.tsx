@@ -1,6 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
+import { withAlpha } from '../design/colors';
 import { radius, spacing } from '../design/layout';
 import { ColorSchemeContext, createThemedStyles, useColors } from '../design/theme';
 import { MAX_FONT_SCALE, typography } from '../design/typography';
@@ -20,7 +21,9 @@ export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
         returnKeyType="done"
         keyboardAppearance={use(ColorSchemeContext)}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        selectionColor={withAlpha(colors.accent, 0.5)}
+        cursorColor={colors.accent}
+        selectionHandleColor={colors.accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE.default}
         style={styles.input}
         {...inputProps}

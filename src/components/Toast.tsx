@@ -44,7 +44,9 @@ function ToastMessage({ notice }: { notice: Notice }): ReactNode {
         name={isConfirmation ? 'checkmark-circle' : 'alert-circle'}
         color={isConfirmation ? 'keep' : 'letGo'}
       />
-      <AppText variant="detailStrong">{message}</AppText>
+      <AppText variant="detailStrong" isConstrained>
+        {message}
+      </AppText>
     </Animated.View>
   );
 }

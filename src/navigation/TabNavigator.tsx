@@ -3,7 +3,6 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FavoritesScreen } from '../app/Favorites/FavoritesScreen';
 import { HomeScreen } from '../app/Home/HomeScreen';
@@ -14,11 +13,11 @@ import { fixedColors } from '../design/colors';
 import { useColors } from '../design/theme';
 import { typography } from '../design/typography';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { useTabBarHeight } from '../hooks/useTabBarHeight';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { selectPendingCount } from '../store/decisions/decisionSelectors';
 import type { TabParamList } from './routes';
 
-const TAB_BAR_HEIGHT = 56;
 const MAX_BADGE_COUNT = 999;
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -47,7 +46,7 @@ function getBadgeText(count: number): string {
 export function TabNavigator(): ReactNode {
   const { t } = useLocalization();
   const colors = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const height = useTabBarHeight();
   const pendingCount = useFocusedSelector(selectPendingCount) ?? 0;
 
   const badgeOptions: BottomTabNavigationOptions | false = pendingCount > 0 && {
@@ -64,7 +63,7 @@ export function TabNavigator(): ReactNode {
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.controlLabel,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+        tabBarStyle: { height },
         tabBarBadgeStyle: {
           ...typography.controlLabel,
           lineHeight: 18,

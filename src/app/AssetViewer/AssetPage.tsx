@@ -17,6 +17,11 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 /** A double tap zooms this far too. A panorama starts as a thin strip, so it needs more. */
 const MAX_SCALE = { default: 4, panorama: 10 };
 const MIN_ZOOMED_SCALE = 1.01;
+/**
+ * Images decode at their view's size, so detail needs a larger view. `allowDownscaling={false}`
+ * is ignored for iOS library assets, and on Android it bypasses the limit on bitmap size.
+ */
+const DETAIL_SCALE = 3;
 
 interface AssetPageProps {
   asset: Asset;
@@ -49,7 +54,8 @@ export function AssetPage({
   }, [isCurrent]);
 
   function handleLoad({ width, height }: Size): void {
-    if (width > 0 && height > 0) setAspectRatio(width / height);
+    // Only once: a resize reloads the image, whose rounded size could then resize it again.
+    if (width > 0 && height > 0) setAspectRatio((current) => current ?? width / height);
     onLoad();
   }
 
@@ -91,9 +97,11 @@ export function AssetPage({
             onLoad={handleLoad}
             onError={onError}
           />
-          {/* A full-size bitmap takes tens of megabytes, so it exists only while zoomed. */}
+          {/* The larger bitmap takes tens of megabytes, so it exists only while zoomed. */}
           {isZoomed && (
-            <AssetImage asset={asset} resolution="screen" contentFit="contain" isFullResolution />
+            <View style={styles.detailLayer}>
+              <AssetImage asset={asset} resolution="screen" contentFit="contain" />
+            </View>
           )}
         </View>
       </ResumableZoom>
@@ -109,5 +117,12 @@ export function AssetPage({
 }
 
 const styles = StyleSheet.create({
+  detailLayer: {
+    position: 'absolute',
+    width: `${DETAIL_SCALE * 100}%`,
+    height: `${DETAIL_SCALE * 100}%`,
+    transformOrigin: 'top left',
+    transform: [{ scale: 1 / DETAIL_SCALE }],
+  },
   failed: { opacity: 0 },
 });

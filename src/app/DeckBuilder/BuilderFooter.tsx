@@ -8,6 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { Thumbnail } from '../../components/Thumbnail';
 import { spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import {
@@ -19,6 +20,7 @@ import {
 function MatchPreview({ query }: { query: DeckQuery }): ReactNode {
   const styles = useStyles();
   const { t, formatter } = useLocalization();
+  const hasLargeText = useHasLargeText();
   const summary = useAppSelector((state) => selectRemainingSummary(state, query));
   const cards = useAppSelector((state) => selectPreviewCards(state, query));
   if (!summary) return <Skeleton style={styles.skeleton} />;
@@ -32,7 +34,7 @@ function MatchPreview({ query }: { query: DeckQuery }): ReactNode {
 
   return (
     <>
-      <View style={styles.thumbnails}>
+      <View style={[styles.thumbnails, hasLargeText && styles.hidden]}>
         {count === 0 && (
           <Thumbnail asset={undefined} placeholderIcon="search" style={styles.thumbnail} />
         )}
@@ -94,6 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
   preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   skeleton: { flex: 1, height: 44 },
   thumbnails: { flexDirection: 'row' },
+  hidden: { display: 'none' },
   thumbnail: { width: 44, height: 44, borderWidth: 2, borderColor: colors.background },
   overlappingThumbnail: { marginLeft: -20 },
   texts: { flex: 1 },

@@ -24,6 +24,7 @@ export function YearPicker({ value, onChange }: YearPickerProps): ReactNode {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       role="radiogroup"
       aria-label={t('builder.year')}
       showsHorizontalScrollIndicator={false}

@@ -43,7 +43,7 @@ export function HomeScreen(): ReactNode {
     }
     return (
       <>
-        <LibraryBanners />{' '}
+        <LibraryBanners />
         <View style={styles.sections}>
           <ShuffleCard />
           <HomeCounts />
@@ -71,7 +71,8 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* The rename dialog is a descendant, and its buttons must work with the keyboard open. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <ScreenHeader
           overline={formatter.formatDate(today, 'weekday')}
           title={t('home.title')}

@@ -10,6 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import { fixedColors } from '../../design/colors';
 import { radius, spacing } from '../../design/layout';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useOpenDeck } from '../../hooks/useOpenDeck';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -23,7 +24,8 @@ const MAX_STACK_WIDTH = 180;
 export function ShuffleCard(): ReactNode {
   const { t } = useLocalization();
   const { openShuffle } = useOpenDeck();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const covers = useFocusedSelector(selectShuffleCovers);
   const remainingCount = useFocusedSelector(selectShuffleRemainingCount);
 
@@ -59,7 +61,7 @@ export function ShuffleCard(): ReactNode {
           </AppText>
         </View>
       </View>
-      <ThumbnailStack assets={covers} width={stackWidth / Math.max(fontScale, 1)} />
+      {!hasLargeText && <ThumbnailStack assets={covers} width={stackWidth} />}
     </Touchable>
   );
 }

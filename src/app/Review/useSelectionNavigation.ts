@@ -3,6 +3,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 
 import { useServices } from '../../hooks/useServices';
+import { useTabBarHeight } from '../../hooks/useTabBarHeight';
 import type { TabParamList } from '../../navigation/routes';
 import type { Selection } from './useSelection';
 
@@ -11,11 +12,12 @@ export function useSelectionNavigation({ isActive, stop }: Selection): void {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();
   const isFocused = useIsFocused();
   const { interceptBackButton } = useServices();
+  const height = useTabBarHeight();
   const stopSelection = useEffectEvent(stop);
 
   useLayoutEffect(() => {
-    navigation.setOptions({ tabBarStyle: isActive ? { display: 'none' } : undefined });
-  }, [isActive, navigation]);
+    navigation.setOptions({ tabBarStyle: isActive ? { display: 'none' } : { height } });
+  }, [isActive, height, navigation]);
 
   useEffect(() => {
     if (isActive && isFocused) return interceptBackButton(() => stopSelection());

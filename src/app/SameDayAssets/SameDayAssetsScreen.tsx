@@ -95,10 +95,12 @@ export function SameDayAssetsScreen({
 const styles = StyleSheet.create({
   groupHeader: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.medium,
+    justifyContent: 'space-between',
+    gap: spacing.small,
     paddingTop: spacing.medium,
     paddingBottom: spacing.small,
   },
-  groupTexts: { flex: 1 },
+  groupTexts: { flexShrink: 1 },
 });

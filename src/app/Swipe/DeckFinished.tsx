@@ -120,6 +120,7 @@ export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishe
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.small,
     paddingHorizontal: spacing.medium,
