@@ -2,7 +2,7 @@ import { hasSameFingerprint, type Asset, type AssetFingerprint } from './asset';
 import { compareByCaptureTime } from './captureTime';
 import type { TimeInterval } from './dateRange';
 
-export interface MonthBucket {
+export interface MonthBucket extends TimeInterval {
   year: number;
   /** 1 to 12. */
   month: number;
@@ -42,11 +42,23 @@ export class AssetIndex {
 
   /** The listed members of `assetIds`, oldest first. */
   getAssetsByIds(assetIds: readonly string[]): Asset[] {
-    return assetIds.flatMap((assetId) => this.getAsset(assetId) ?? []).sort(compareByCaptureTime);
+    return assetIds
+      .map((assetId) => this.assetsById.get(assetId))
+      .filter((asset) => asset !== undefined)
+      .sort(compareByCaptureTime);
   }
 
   getAssetsInInterval({ startTime, endTime }: TimeInterval): readonly Asset[] {
     return this.assets.slice(this.countAssetsBefore(startTime), this.countAssetsBefore(endTime));
+  }
+
+  /** Compares assets by identity. The months' start times reveal a change of time zone. */
+  hasSameContents({ assets, months }: AssetIndex): boolean {
+    return (
+      assets.length === this.assets.length &&
+      assets.every((asset, index) => asset === this.assets[index]) &&
+      months.every(({ startTime }, index) => startTime === this.months[index]?.startTime)
+    );
   }
 
   private countAssetsBefore(time: number): number {

@@ -1,26 +1,43 @@
 import type { Asset, AssetMetadata } from './asset';
-import { AssetIndex } from './AssetIndex';
+import { AssetIndex, type MonthBucket } from './AssetIndex';
 import { compareByCaptureTime, resolveCaptureTime } from './captureTime';
-import { isInInterval, type TimeInterval } from './dateRange';
+import { isInInterval } from './dateRange';
 import { getShardIndex } from './decisionShards';
 import { estimateBytes } from './sizeEstimate';
 
 /** Assets processed between two yields to the UI. */
 const CHUNK_SIZE = 2000;
 
-interface MutableMonthBucket extends TimeInterval {
-  year: number;
-  month: number;
+interface MutableMonthBucket extends MonthBucket {
   assets: Asset[];
 }
 
 export function createAsset(metadata: AssetMetadata, now: number): Asset {
+  // A spread is several times slower, and can give each asset a hidden class of its own.
   return {
-    ...metadata,
+    id: metadata.id,
+    uri: metadata.uri,
+    filename: metadata.filename,
+    mediaType: metadata.mediaType,
+    subtype: metadata.subtype,
+    width: metadata.width,
+    height: metadata.height,
+    durationMs: metadata.durationMs,
+    creationTime: metadata.creationTime,
+    modificationTime: metadata.modificationTime,
+    isFavorite: metadata.isFavorite,
     captureTime: resolveCaptureTime(metadata, now),
     estimatedBytes: estimateBytes(metadata),
     shardIndex: getShardIndex(metadata.id),
   };
+}
+
+function isUpToDate(asset: Asset, metadata: AssetMetadata, now: number): boolean {
+  let key: keyof AssetMetadata;
+  for (key in metadata) {
+    if (asset[key] !== metadata[key]) return false;
+  }
+  return asset.captureTime === resolveCaptureTime(metadata, now);
 }
 
 function getOrCreateBucket(
@@ -42,11 +59,15 @@ function getOrCreateBucket(
   return bucket;
 }
 
-/** Sorts month by month, because one sort of the whole library could not yield. */
+/**
+ * Sorts month by month, because one sort of the whole library could not yield. Reuses the unchanged
+ * assets of `previousIndex`, and returns that index if nothing changed, so that its caches survive.
+ */
 export async function buildAssetIndex(
   library: readonly AssetMetadata[],
   now: number,
   yieldToUi: () => Promise<void>,
+  previousIndex: AssetIndex | null = null,
 ): Promise<AssetIndex> {
   const assetsById = new Map<string, Asset>();
   const buckets = new Map<number, MutableMonthBucket>();
@@ -55,7 +76,9 @@ export async function buildAssetIndex(
 
   function addAsset(metadata: AssetMetadata): void {
     if (assetsById.has(metadata.id)) return;
-    const asset = createAsset(metadata, now);
+    const previousAsset = previousIndex?.getAsset(metadata.id);
+    const isReusable = previousAsset && isUpToDate(previousAsset, metadata, now);
+    const asset = isReusable ? previousAsset : createAsset(metadata, now);
     assetsById.set(asset.id, asset);
     if (asset.captureTime === null) {
       undatedAssets.push(asset);
@@ -84,5 +107,6 @@ export async function buildAssetIndex(
     }
   }
 
-  return new AssetIndex({ months, undatedAssets, assetsById });
+  const index = new AssetIndex({ months, undatedAssets, assetsById });
+  return previousIndex?.hasSameContents(index) ? previousIndex : index;
 }

@@ -1,5 +1,3 @@
-import type { AssetMetadata } from '../../domain/asset';
-import type { AssetIndex } from '../../domain/AssetIndex';
 import { buildAssetIndex } from '../../domain/buildAssetIndex';
 import { reconcilePendingDecisions } from '../../domain/pendingAssets';
 import type { PermissionStatus } from '../../services/PhotoLibrary';
@@ -16,8 +14,8 @@ import {
 
 const PREVIEW_ASSET_COUNT = 100;
 
-function buildIndex(library: readonly AssetMetadata[]): Promise<AssetIndex> {
-  return buildAssetIndex(library, Date.now(), () => new Promise((resolve) => setTimeout(resolve)));
+function yieldToUi(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve));
 }
 
 function checkPermission(): AppThunk<Promise<PermissionStatus>> {
@@ -35,11 +33,12 @@ function readLibrary(): AppThunk<Promise<boolean>> {
     await dispatch(loadExcludedAlbums());
     if (!selectIndex(getState())) {
       const newestAssets = await photoLibrary.getNewestAssets(PREVIEW_ASSET_COUNT);
-      dispatch(previewLoaded(await buildIndex(newestAssets)));
+      dispatch(previewLoaded(await buildAssetIndex(newestAssets, Date.now(), yieldToUi)));
     }
 
     const indexedFavoriteEvents = getState().favorites.synced;
-    const index = await buildIndex(await photoLibrary.getAllAssets());
+    const library = await photoLibrary.getAllAssets();
+    const index = await buildAssetIndex(library, Date.now(), yieldToUi, selectIndex(getState()));
     // A query can return too few rows instead of rejecting when access changes during it.
     if ((await dispatch(checkPermission())) !== permissionStatus) return dispatch(readLibrary());
 
@@ -56,8 +55,8 @@ function readLibrary(): AppThunk<Promise<boolean>> {
 }
 
 /**
- * Resolves after a read that began after this call: true if it replaced the index, false if it
- * failed or access is not granted. The old index serves meanwhile.
+ * Resolves after a read that began after this call: true if the index now reflects it, false if
+ * it failed or access is not granted. The old index serves meanwhile.
  */
 export function refreshLibrary(): AppThunk<Promise<boolean>> {
   return (dispatch, _getState, context) =>
