@@ -4,8 +4,8 @@ import type { Decision } from './decision';
 /** Part of the storage format, like the hash below: changing either requires a migration. */
 export const SHARD_COUNT = 256;
 
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
+const FNV_OFFSET_BASIS_LOW_BYTE = 0xc5;
+const FNV_PRIME_LOW_BYTE = 0x93;
 
 export type DecisionShard = Readonly<Record<string, Decision>>;
 
@@ -20,17 +20,25 @@ export interface DecisionChange {
   decision: Decision | undefined;
 }
 
-/** 32-bit FNV-1a over the id's UTF-16 code units, modulo `SHARD_COUNT`. */
+/**
+ * 32-bit FNV-1a over the id's UTF-16 code units, modulo `SHARD_COUNT`. The low byte of a product
+ * depends only on the low bytes of its factors, so the other bits are never computed.
+ */
 export function getShardIndex(assetId: string): number {
-  let hash = FNV_OFFSET_BASIS;
+  let hash = FNV_OFFSET_BASIS_LOW_BYTE;
   for (let index = 0; index < assetId.length; index++) {
-    hash = Math.imul(hash ^ assetId.charCodeAt(index), FNV_PRIME);
+    hash = ((hash ^ assetId.charCodeAt(index)) * FNV_PRIME_LOW_BYTE) % SHARD_COUNT;
   }
-  return (hash >>> 0) % SHARD_COUNT;
+  return hash;
+}
+
+/** Without a prototype the shard is a hash table. A spread would create a hidden class per key. */
+function createShard(source?: DecisionShard): Record<string, Decision> {
+  return Object.assign(Object.create(null), source);
 }
 
 export function createEmptyShards(): DecisionShards {
-  return Array.from({ length: SHARD_COUNT }, () => ({}));
+  return Array.from({ length: SHARD_COUNT }, () => createShard());
 }
 
 export function getDecision(shards: DecisionShards, asset: AssetKey): Decision | undefined {
@@ -46,7 +54,7 @@ export function applyDecisionChanges(
 
   const copies: Record<string, Decision>[] = [];
   for (const { asset, decision } of changes) {
-    const copy = (copies[asset.shardIndex] ??= { ...shards[asset.shardIndex] });
+    const copy = (copies[asset.shardIndex] ??= createShard(shards[asset.shardIndex]));
     if (decision) copy[asset.id] = decision;
     else delete copy[asset.id];
   }

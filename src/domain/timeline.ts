@@ -2,7 +2,7 @@ import type { Asset } from './asset';
 import type { AssetIndex, MonthBucket } from './AssetIndex';
 import { findCover } from './cover';
 import { isInEffect } from './decision';
-import { getDecision, type DecisionShards } from './decisionShards';
+import type { DecisionShards } from './decisionShards';
 
 export interface Progress {
   assetCount: number;
@@ -33,8 +33,9 @@ function createEmptyYear(year: number): TimelineYear {
 
 function countSwiped({ assets }: MonthBucket, shards: DecisionShards): number {
   let swipedCount = 0;
-  for (const asset of assets) {
-    if (isInEffect(getDecision(shards, asset))) swipedCount += 1;
+  for (const { id, shardIndex } of assets) {
+    // getDecision is inlined, because a call for each asset of the library is measurable.
+    if (isInEffect(shards[shardIndex]?.[id])) swipedCount += 1;
   }
   return swipedCount;
 }

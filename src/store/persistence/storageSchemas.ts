@@ -113,5 +113,6 @@ export const shardSchema: Schema<DecisionShard> = v.custom<DecisionShard>(
     typeof value === 'object' &&
     value !== null &&
     !Array.isArray(value) &&
-    Object.values(value).every(isDecision),
+    // Object.values takes twice as long on an object with this many keys.
+    Object.keys(value).every((assetId) => isDecision(Reflect.get(value, assetId))),
 );
