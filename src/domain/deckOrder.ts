@@ -37,21 +37,30 @@ function takeInOrder(assets: readonly Asset[], limit: number, isEligible: AssetP
 
 /** `assets` is oldest first with undated assets last, where they stay. */
 export function sortNewestFirst(assets: readonly Asset[]): Asset[] {
-  const datedCount = assets.reduce((count, asset) => count + Number(asset.captureTime !== null), 0);
+  let datedCount = assets.length;
+  while (assets[datedCount - 1]?.captureTime === null) datedCount -= 1;
   return assets.slice(0, datedCount).reverse().concat(assets.slice(datedCount));
 }
 
-/** Photos from one camera share an estimate, so only the few distinct sizes need sorting. */
-function sortLargestFirst(assets: readonly Asset[]): Asset[] {
-  const assetsBySize = new Map<number, Asset[]>();
+/** Sorts only when the candidates reach twice `limit`, so most assets cost one comparison. */
+function takeLargest(assets: readonly Asset[], limit: number, isEligible: AssetPredicate): Asset[] {
+  // The sort is stable, so equal sizes stay oldest first.
+  const keepLargest = (candidates: Asset[]): Asset[] =>
+    candidates
+      .sort((first, second) => second.estimatedBytes - first.estimatedBytes)
+      .slice(0, limit);
+
+  let candidates: Asset[] = [];
+  let thresholdBytes = -Infinity;
   for (const asset of assets) {
-    const group = assetsBySize.get(asset.estimatedBytes);
-    if (group) group.push(asset);
-    else assetsBySize.set(asset.estimatedBytes, [asset]);
+    if (asset.estimatedBytes <= thresholdBytes || !isEligible(asset)) continue;
+    candidates.push(asset);
+    if (candidates.length >= 2 * limit) {
+      candidates = keepLargest(candidates);
+      thresholdBytes = candidates[limit - 1]?.estimatedBytes ?? Infinity;
+    }
   }
-  return [...assetsBySize]
-    .sort(([first], [second]) => second - first)
-    .flatMap(([, group]) => group);
+  return keepLargest(candidates);
 }
 
 /** The first `limit` eligible assets in the deck's order. `assets` is oldest first. */
@@ -67,7 +76,7 @@ export function takeDeckPage(
     case 'recent':
       return takeInOrder(sortNewestFirst(assets), limit, isEligible);
     case 'sizeDescending':
-      return takeInOrder(sortLargestFirst(assets), limit, isEligible);
+      return takeLargest(assets, limit, isEligible);
     default:
       return takeInOrder(assets, limit, isEligible);
   }

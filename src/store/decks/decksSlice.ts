@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import { INITIAL_DECK_COUNTS, normalizeDeckName, type Deck } from '../../domain/deck';
 import {
@@ -15,7 +15,8 @@ import { swipeSessionOpened } from '../swipeSession/swipeSessionSlice';
 const initialState: Deck[] = [];
 
 function findDeck(decks: Deck[], deckId: string | null): Deck | undefined {
-  return decks.find((deck) => deck.id === deckId);
+  // Searching the original spares Immer a draft for each deck.
+  return decks[original(decks).findIndex((deck) => deck.id === deckId)];
 }
 
 function countSwipes(
@@ -56,7 +57,7 @@ const decksSlice = createSlice({
   reducers: {
     deckCreated(decks, { payload }: PayloadAction<{ deck: Deck; replacedDeckId?: string }>) {
       const { deck: newDeck, replacedDeckId } = payload;
-      const otherDecks = decks.filter(
+      const otherDecks = original(decks).filter(
         (deck) => deck.id !== replacedDeckId && !isExpired(deck, newDeck),
       );
       return [...otherDecks, newDeck];

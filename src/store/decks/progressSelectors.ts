@@ -18,7 +18,10 @@ const WHOLE_LIBRARY = createDraftQuery({ type: 'oldest' });
 
 /** The unsaved deck that a shortcut with this filter resumes. */
 export const selectShortcutDeck = (state: RootState, filter: DeckFilter): Deck | undefined =>
-  state.decks.find((deck) => !deck.isSaved && shallowEqual(deck.filter, filter));
+  state.decks.find(
+    (deck) =>
+      !deck.isSaved && deck.filter.type === filter.type && shallowEqual(deck.filter, filter),
+  );
 
 /** What a shortcut would offer if it were opened now. Null while the index loads. */
 export const selectShortcutSummary = (state: RootState, filter: DeckFilter): AssetSummary | null =>

@@ -1,4 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { compareByCaptureTime } from '../../domain/captureTime';
 import { sortNewestFirst } from '../../domain/deckOrder';
@@ -28,6 +29,8 @@ const selectToggledAssets = createSelector(
       const asset = index?.getAsset(assetId);
       return asset && asset.isFavorite !== value ? asset : [];
     }),
+  // A finished write changes no shown flag, and must not rebuild the lists below.
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
 /** Null while the index loads. */
