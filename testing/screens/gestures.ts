@@ -1,13 +1,13 @@
 import { act } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { getDirectionVector, type Drag, type SwipeDirection } from '../../src/domain/swipe';
 import { flushUpdates } from './timers';
+import { WINDOW } from './window';
 
 /** No layout runs in Jest, so a card or page keeps the size of the window. */
-const CARD_SIZE = Dimensions.get('window');
+const CARD_SIZE = WINDOW;
 const SWIPE_DISTANCE_RATIO = 0.5;
 const PAGING_DISTANCE_RATIO = 0.8;
 

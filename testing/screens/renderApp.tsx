@@ -1,6 +1,6 @@
 import { act, cleanup, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { DevicePlatform } from '../../dev/fakes/FakeDevice';
@@ -17,6 +17,7 @@ import { flushPromises, launchTestStore } from '../createTestStore';
 import { parseLocalTime } from '../factories';
 import { letGoOldestAssets } from '../swipeHelpers';
 import { advanceTime, flushUpdates } from './timers';
+import { WINDOW } from './window';
 
 jest.mock('expo-image', () => jest.requireActual('./imageMock'));
 jest.mock('expo-video', () => jest.requireActual('./videoMock'));
@@ -27,6 +28,8 @@ const START_TIME = '2026-10-14T12:00';
 const LIBRARY_CHANGE_DELAY_MS = 600;
 
 export const PLATFORM: DevicePlatform = Platform.OS === 'android' ? 'android' : 'ios';
+
+beforeAll(() => Dimensions.set({ window: WINDOW, screen: WINDOW }));
 
 beforeEach(() => {
   jest.useFakeTimers({
