@@ -38,12 +38,12 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
+    testEnvironment: '<rootDir>/testing/jest/PlatformEnvironment.js',
     testMatch: [TEST_PATTERN],
     testPathIgnorePatterns: PLATFORM_INDEPENDENT_DIRECTORIES.map((path) => `<rootDir>/${path}/`),
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: [
       '<rootDir>/testing/jest/failOnConsole.ts',
-      '<rootDir>/testing/jest/flushAnimationFrames.ts',
       '<rootDir>/testing/jest/mockNativeModules.ts',
     ],
   };
