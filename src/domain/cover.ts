@@ -1,7 +1,7 @@
 import type { Asset } from './asset';
 
 /** A fixed rule, not a ranking: screenshots and videos make poor covers. */
-export function isCoverCandidate(asset: Asset): boolean {
+function isCoverCandidate(asset: Asset): boolean {
   return asset.mediaType === 'photo' && asset.subtype !== 'screenshot';
 }
 

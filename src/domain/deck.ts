@@ -2,7 +2,7 @@ import { collectGraphemes } from 'unicode-segmenter/grapheme';
 
 import type { DeckFilter } from './deckFilter';
 
-export const MAX_DECK_NAME_LENGTH = 40;
+const MAX_DECK_NAME_LENGTH = 40;
 
 export interface DeckCounts {
   /** Swipes made in this deck. It is shown to the user and never used as an index. */
@@ -27,6 +27,9 @@ export interface Deck extends DeckOptions, DeckCounts {
   createdAt: string;
   lastOpenedAt: string;
 }
+
+/** The part of a deck that determines its cards. */
+export type DeckQuery = Pick<Deck, 'id' | 'filter' | 'includeSwiped' | 'seed'>;
 
 export const INITIAL_DECK_COUNTS: DeckCounts = {
   cursor: 0,

@@ -8,14 +8,11 @@ import { Skeleton } from '../../components/Skeleton';
 import { Thumbnail } from '../../components/Thumbnail';
 import { spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
+import type { DeckQuery } from '../../domain/deck';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import {
-  selectPreviewCards,
-  selectRemainingSummary,
-  type DeckQuery,
-} from '../../store/decks/deckSelectors';
+import { selectPreviewCards, selectRemainingSummary } from '../../store/decks/deckSelectors';
 
 function MatchPreview({ query }: { query: DeckQuery }): ReactNode {
   const styles = useStyles();

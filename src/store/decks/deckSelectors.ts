@@ -2,15 +2,13 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { Asset } from '../../domain/asset';
 import { findCover } from '../../domain/cover';
-import type { Deck } from '../../domain/deck';
+import type { Deck, DeckQuery } from '../../domain/deck';
 import { SHUFFLE_FILTER, type DeckFilter } from '../../domain/deckFilter';
-import { takeDeckPage } from '../../domain/deckOrder';
-import { getDecision } from '../../domain/decisionShards';
 import {
-  createRemainingSummarizer,
   getDecisionScope,
-  isRemaining,
-} from '../../domain/remainingAssets';
+  RemainingAssets,
+  type DecisionScope,
+} from '../../domain/RemainingAssets';
 import type { AssetSummary } from '../../domain/sizeEstimate';
 import { selectDecisions } from '../decisions/decisionSelectors';
 import { selectExclusionPredicate } from '../settings/exclusionSelectors';
@@ -19,15 +17,14 @@ import { selectMatchingAssets } from './matchingAssetSelectors';
 
 const PREVIEW_CARD_COUNT = 4;
 
-/** The part of a deck that determines its cards. */
-export type DeckQuery = Pick<Deck, 'id' | 'filter' | 'includeSwiped' | 'seed'>;
-
 /** Describes a deck that has not been created, so no decision has its id. */
 export function createDraftQuery(filter: DeckFilter, includeSwiped = false): DeckQuery {
   return { id: 'draft', filter, includeSwiped, seed: 0 };
 }
 
-const getRemainingSummarizer = weakMapMemoize(createRemainingSummarizer);
+const getRemainingAssets = weakMapMemoize(
+  (assets: readonly Asset[], scope: DecisionScope) => new RemainingAssets(assets, scope),
+);
 const getCover = weakMapMemoize(findCover);
 
 export const selectDeck = (state: RootState, deckId: string): Deck | undefined =>
@@ -44,10 +41,13 @@ export const selectSavedDecks = createSelector([(state: RootState) => state.deck
 );
 
 /** Null while the deck's assets cannot be determined. */
-export function selectRemainingSummary(state: RootState, deck: DeckQuery): AssetSummary | null {
+export function selectRemainingAssets(state: RootState, deck: DeckQuery): RemainingAssets | null {
   const assets = selectMatchingAssets(state, deck.filter);
-  return assets && getRemainingSummarizer(assets, getDecisionScope(deck))(state.decisions);
+  return assets && getRemainingAssets(assets, getDecisionScope(deck));
 }
+
+export const selectRemainingSummary = (state: RootState, deck: DeckQuery): AssetSummary | null =>
+  selectRemainingAssets(state, deck)?.getSummary(state.decisions) ?? null;
 
 export const selectRemainingCount = (state: RootState, deck: DeckQuery): number | null =>
   selectRemainingSummary(state, deck)?.count ?? null;
@@ -65,13 +65,7 @@ export function selectDeckCover(state: RootState, filter: DeckFilter): Asset | u
 
 /** The cards that a deck would start with. */
 export const selectPreviewCards = createSelector(
-  [
-    (state: RootState, deck: DeckQuery) => selectMatchingAssets(state, deck.filter),
-    selectDecisions,
-    (_state: RootState, deck: DeckQuery) => deck,
-  ],
-  (assets, shards, deck) =>
-    takeDeckPage(assets ?? [], deck, PREVIEW_CARD_COUNT, (asset) =>
-      isRemaining(getDecision(shards, asset), getDecisionScope(deck)),
-    ),
+  [selectRemainingAssets, selectDecisions, (_state: RootState, deck: DeckQuery) => deck],
+  (remainingAssets, shards, deck) =>
+    remainingAssets?.takeCards(shards, deck, PREVIEW_CARD_COUNT) ?? [],
 );

@@ -1,12 +1,8 @@
-import { takeDeckPage } from '../../domain/deckOrder';
-import { getDecision } from '../../domain/decisionShards';
-import { getDecisionScope, isRemaining } from '../../domain/remainingAssets';
-import { selectDeck } from '../decks/deckSelectors';
-import { selectMatchingAssets } from '../decks/matchingAssetSelectors';
+import { selectDeck, selectRemainingAssets } from '../decks/deckSelectors';
 import type { AppThunk, StartListening } from '../types';
 import { cardPageLoaded } from './swipeSessionSlice';
 
-const PAGE_SIZE = 100;
+export const PAGE_SIZE = 100;
 const PREFETCH_THRESHOLD = 10;
 
 /** Pages derive from the decisions, never from an offset, so no card is repeated or missed. */
@@ -15,18 +11,11 @@ function loadCardPage(): AppThunk {
     const state = getState();
     const session = state.swipeSession;
     const deck = session && selectDeck(state, session.deckId);
-    const assets = deck && selectMatchingAssets(state, deck.filter);
-    if (!session || !deck || !assets) return;
+    const remainingAssets = deck && selectRemainingAssets(state, deck);
+    if (!session || !deck || !remainingAssets) return;
 
-    const scope = getDecisionScope(deck);
     const loadedIds = new Set([...session.queue, ...session.skipped].map((asset) => asset.id));
-    const page = takeDeckPage(
-      assets,
-      deck,
-      PAGE_SIZE,
-      (asset) =>
-        isRemaining(getDecision(state.decisions, asset), scope) && !loadedIds.has(asset.id),
-    );
+    const page = remainingAssets.takeCards(state.decisions, deck, PAGE_SIZE, loadedIds);
     dispatch(cardPageLoaded({ page, isLastPage: page.length < PAGE_SIZE }));
   };
 }
