@@ -5,6 +5,9 @@ import type { AssetIndex } from '../src/domain/AssetIndex';
 import { buildAssetIndex, createAsset } from '../src/domain/buildAssetIndex';
 import type { Decision } from '../src/domain/decision';
 
+/** The `now` against which the factories validate capture times. */
+export const INDEXING_TIME = Date.UTC(2026, 9, 14);
+
 /** Parses `yyyy-MM-ddTHH:mm[:ss.SSS]` in the current time zone. */
 export function parseLocalTime(dateTime: string): number {
   return new Date(dateTime).getTime();
@@ -53,11 +56,14 @@ export function createLibrary(
 }
 
 export function createIndexedAsset(overrides: Partial<AssetMetadata> = {}): Asset {
-  return createAsset(createMetadata(overrides), Date.now());
+  return createAsset(createMetadata(overrides), INDEXING_TIME);
 }
 
-export function createIndex(library: readonly AssetMetadata[]): Promise<AssetIndex> {
-  return buildAssetIndex(library, Date.now(), async () => {});
+export function createIndex(
+  library: readonly AssetMetadata[],
+  previousIndex?: AssetIndex,
+): Promise<AssetIndex> {
+  return buildAssetIndex(library, INDEXING_TIME, async () => {}, previousIndex);
 }
 
 export function createDecisionRecord(overrides: Partial<Decision> = {}): Decision {

@@ -71,19 +71,47 @@ it('orders a recent deck newest first with undated assets last', () => {
   expect(getOrder(assets, { type: 'recent' })).toEqual(['asset-1', 'asset-0', 'undated']);
 });
 
-it('orders by descending size, and equal sizes oldest first', () => {
-  const assets = [
-    createIndexedAsset({ id: 'small', width: 100 }),
-    ...createAssets(2),
-    createIndexedAsset({ id: 'video', mediaType: 'video', durationMs: 60_000 }),
-  ];
+describe('sizeDescending', () => {
+  it('orders by descending size, and equal sizes oldest first', () => {
+    const assets = [
+      createIndexedAsset({ id: 'small', width: 100 }),
+      ...createAssets(2),
+      createIndexedAsset({ id: 'video', mediaType: 'video', durationMs: 60_000 }),
+    ];
 
-  expect(getOrder(assets, { type: 'sizeDescending' })).toEqual([
-    'video',
-    'asset-0',
-    'asset-1',
-    'small',
-  ]);
+    expect(getOrder(assets, { type: 'sizeDescending' })).toEqual([
+      'video',
+      'asset-0',
+      'asset-1',
+      'small',
+    ]);
+  });
+
+  it('pages as a stable sort of the eligible assets does', () => {
+    // Few distinct sizes cause ties, and small limits make the candidates overflow repeatedly.
+    const rows = fc.array(fc.record({ estimatedBytes: fc.nat(15), isEligible: fc.boolean() }), {
+      maxLength: 200,
+      size: 'max',
+    });
+    const deck = { filter: { type: 'sizeDescending' }, seed: 0 } as const;
+
+    fc.assert(
+      fc.property(rows, fc.nat(12), (library, limit) => {
+        const assets = library.map(({ estimatedBytes }, index) => ({
+          ...createIndexedAsset({ id: `asset-${index}` }),
+          estimatedBytes,
+        }));
+        const isEligible = (_asset: Asset, index: number) => library[index]?.isEligible === true;
+        const expectedPage = assets
+          .filter(isEligible)
+          .sort((first, second) => second.estimatedBytes - first.estimatedBytes)
+          .slice(0, limit);
+
+        expect(getIds(takeDeckPage(assets, deck, limit, isEligible))).toEqual(getIds(expectedPage));
+      }),
+      { seed: 1, numRuns: 500 },
+    );
+  });
 });
 
 it('fills an ordered page with the first eligible assets', () => {

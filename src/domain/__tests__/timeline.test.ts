@@ -37,7 +37,10 @@ it('counts kept and pending assets as progress, and rescued ones not', async () 
     createDecisionRecord({ action: 'letGo', state: 'pending' }),
     createDecisionRecord({ action: 'letGo', state: 'rescued' }),
   ];
-  const changes = index.assets.map((asset, position) => ({ asset, decision: decisions[position] }));
+  const changes = index.assets.map((asset, assetIndex) => ({
+    asset,
+    decision: decisions[assetIndex],
+  }));
 
   const [year] = buildTimeline(
     index,
