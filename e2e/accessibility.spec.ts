@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 import { MIN_TOUCH_SIZE } from '../src/design/layout';
 import { test } from './support/test';
-import { ALL_TOURS, SETTLE_DELAY_MS } from './tours/allTours';
+import { ALL_TOURS } from './tours/allTours';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
@@ -45,7 +45,7 @@ for (const colorScheme of ['dark', 'light'] as const) {
       test(`${tourName} passes axe and has targets of 44 pt`, async ({ preview, page }) => {
         test.slow();
         await runTour(preview, async (stateName) => {
-          await page.waitForTimeout(SETTLE_DELAY_MS);
+          await preview.waitForAnimations();
           const problems = [...(await findViolations(page)), ...(await findSmallTargets(page))];
           expect.soft(problems, stateName).toEqual([]);
         });

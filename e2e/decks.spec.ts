@@ -1,12 +1,9 @@
 import { expect } from '@playwright/test';
 
-import { seedHistory } from './support/seedHistory';
+import { openWithHistory } from './support/seedHistory';
 import { test } from './support/test';
 
-test.beforeEach(async ({ preview }) => {
-  await preview.open();
-  await seedHistory(preview);
-});
+test.beforeEach(({ preview }) => openWithHistory(preview));
 
 test('a named album deck resumes from Home after a reload', async ({ preview, page }) => {
   await preview.press('Custom Deck');

@@ -17,8 +17,9 @@ async function openReviewWithPending(preview: Preview, count: number, query?: st
   await expect(preview.getTiles()).toHaveCount(count);
 }
 
-const getTopCardLabel = (preview: Preview) =>
-  preview.getTopCard().getByRole('img').first().getAttribute('aria-label');
+function getTopCardLabel(preview: Preview) {
+  return preview.getTopCard().getByRole('img').first().getAttribute('aria-label');
+}
 
 test('a first launch leads from the permission prompt to a deletion', async ({ preview, page }) => {
   await preview.open('');

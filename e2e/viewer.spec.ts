@@ -2,9 +2,10 @@ import { expect } from '@playwright/test';
 
 import type { Preview } from './support/Preview';
 import { test } from './support/test';
-import { SETTLE_DELAY_MS } from './tours/allTours';
 
-const CENTER = { x: 195, y: 400 };
+const VIEWPORT_WIDTH = 390;
+const DOUBLE_TAP_SCALE = 4;
+const CENTER = { x: VIEWPORT_WIDTH / 2, y: 400 };
 
 async function openFirstCard(preview: Preview, deckType: string) {
   await preview.open();
@@ -21,31 +22,35 @@ async function openPhotoViewer(preview: Preview) {
   await preview.waitForLoading();
 }
 
-const getImageBox = (preview: Preview) =>
-  preview.getBox(preview.page.getByTestId('currentPage').locator('img').first());
+function getImageBox(preview: Preview) {
+  return preview.getBox(preview.page.getByTestId('currentPage').locator('img').first());
+}
 
-const getImageWidth = async (preview: Preview) => (await getImageBox(preview)).width;
+async function getImageWidth(preview: Preview) {
+  return (await getImageBox(preview)).width;
+}
 
 /** Sent without waiting in between, so that a slow machine cannot turn it into two single taps. */
-const doubleTap = (preview: Preview) =>
-  Promise.all(
-    [1, 2].flatMap(() => [
-      preview.sendTouch('touchStart', [CENTER]),
-      preview.sendTouch('touchEnd', []),
-    ]),
-  );
+async function sendDoubleTap(preview: Preview) {
+  await Promise.all([
+    preview.sendTouch('touchStart', [CENTER]),
+    preview.sendTouch('touchEnd', []),
+    preview.sendTouch('touchStart', [CENTER]),
+    preview.sendTouch('touchEnd', []),
+  ]);
+}
 
 test('a double tap zooms the photo', async ({ preview }) => {
   await openPhotoViewer(preview);
-  await doubleTap(preview);
+  await sendDoubleTap(preview);
 
-  await expect.poll(() => getImageWidth(preview)).toBeCloseTo(390 * 4, 0);
+  await expect.poll(() => getImageWidth(preview)).toBeCloseTo(VIEWPORT_WIDTH * DOUBLE_TAP_SCALE, 0);
 });
 
 test('a drag pans a zoomed photo instead of paging', async ({ preview, page }) => {
   await openPhotoViewer(preview);
-  await doubleTap(preview);
-  await expect.poll(() => getImageWidth(preview)).toBeCloseTo(390 * 4, 0);
+  await sendDoubleTap(preview);
+  await expect.poll(() => getImageWidth(preview)).toBeCloseTo(VIEWPORT_WIDTH * DOUBLE_TAP_SCALE, 0);
   const { x } = await getImageBox(preview);
   await preview.startDrag(page.locator('#root'), 'left', 0.7);
   await preview.releaseDrag();
@@ -54,20 +59,20 @@ test('a drag pans a zoomed photo instead of paging', async ({ preview, page }) =
   await expect(preview.getByLabel('button', 'Previous')).toBeDisabled();
 });
 
-test('a pinch leaves the photo zoomed', async ({ preview, page }) => {
+test('a pinch leaves the photo zoomed', async ({ preview }) => {
   await openPhotoViewer(preview);
-  const getFingers = (distance: number) => [
+  const getTouchPoints = (distance: number) => [
     { x: CENTER.x - distance, y: CENTER.y },
     { x: CENTER.x + distance, y: CENTER.y },
   ];
-  await preview.sendTouch('touchStart', getFingers(30));
+  await preview.sendTouch('touchStart', getTouchPoints(30));
   for (let distance = 40; distance <= 150; distance += 10) {
-    await preview.sendTouch('touchMove', getFingers(distance));
+    await preview.sendTouch('touchMove', getTouchPoints(distance));
   }
   await preview.sendTouch('touchEnd', []);
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await preview.waitForAnimations();
 
-  expect(await getImageWidth(preview)).toBeGreaterThan(780);
+  expect(await getImageWidth(preview)).toBeGreaterThan(VIEWPORT_WIDTH * 2);
 });
 
 test("a card's play button plays its video", async ({ preview, page }) => {

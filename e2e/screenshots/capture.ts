@@ -1,10 +1,10 @@
 import { test } from '../support/test';
-import { ALL_TOURS, SETTLE_DELAY_MS } from '../tours/allTours';
+import { ALL_TOURS } from '../tours/allTours';
 
 for (const [tourName, runTour] of Object.entries(ALL_TOURS)) {
   test(tourName, async ({ preview }, { project }) => {
     await runTour(preview, async (name) => {
-      await preview.page.waitForTimeout(SETTLE_DELAY_MS);
+      await preview.waitForAnimations();
       await preview.page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
     });
   });

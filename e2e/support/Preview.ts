@@ -10,6 +10,8 @@ const DRAG_STEP_COUNT = 8;
 /** Longer than the velocity tracker's window, so that a release is not a flick. */
 const DRAG_REST_MS = 150;
 const LONG_PRESS_MS = 700;
+/** Covers the longest transition, a card's spring. */
+const MAX_ANIMATION_DURATION_MS = 500;
 
 interface Point {
   x: number;
@@ -69,6 +71,10 @@ export class Preview {
 
   async waitForLoading(): Promise<void> {
     await expect(this.page.getByRole('progressbar')).toHaveCount(0, { timeout: 30_000 });
+  }
+
+  async waitForAnimations(): Promise<void> {
+    await this.page.waitForTimeout(MAX_ANIMATION_DURATION_MS);
   }
 
   async waitForCard(): Promise<void> {

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { AssetMetadata } from '../../src/domain/asset';
 import { createAsset } from '../../src/domain/buildAssetIndex';
 import { addIsoDays, getSummerRange, getYearRange, toIsoDate } from '../../src/domain/dateRange';
@@ -10,7 +12,6 @@ import type { Stats } from '../../src/domain/stats';
 import { getCollectionKey, getShardKey } from '../../src/store/persistence/storageFormat';
 import type { Preview } from './Preview';
 
-const MS_PER_DAY = 86_400_000;
 /** From 13 days ago to today. */
 const DAILY_SWIPE_COUNTS = [6, 0, 9, 14, 5, 0, 0, 11, 16, 9, 24, 19, 14, 12];
 
@@ -39,7 +40,7 @@ function createDecks(albumId: string, albumTitle: string): Deck[] {
     { type: 'album', albumId: 'deleted-album', albumTitle: 'Lisbon' },
   ];
   return filters.map((filter, index) => {
-    const openedAt = new Date(Date.now() - (index + 1) * MS_PER_DAY).toISOString();
+    const openedAt = new Date(Date.now() - (index + 1) * millisecondsInDay).toISOString();
     const cursor = 4 + index * 3;
     return {
       ...INITIAL_DECK_COUNTS,
@@ -89,7 +90,7 @@ export async function seedHistory(preview: Preview, counts?: HistoryCounts): Pro
   const changes = assets.slice(0, pendingCount + keptCount).map((metadata, index) => {
     const asset = createAsset(metadata, now);
     const action = index < pendingCount ? 'letGo' : 'keep';
-    const decidedAt = new Date(now - Math.floor(index / 9) * MS_PER_DAY).toISOString();
+    const decidedAt = new Date(now - Math.floor(index / 9) * millisecondsInDay).toISOString();
     const input = {
       asset,
       action,
@@ -125,4 +126,9 @@ export async function seedHistory(preview: Preview, counts?: HistoryCounts): Pro
   await preview.reload();
   await preview.getByLabel('heading', preview.t('home.title')).waitFor();
   await preview.waitForLoading();
+}
+
+export async function openWithHistory(preview: Preview, scenario = 'granted'): Promise<void> {
+  await preview.open(`scenario=${scenario}`);
+  await seedHistory(preview);
 }

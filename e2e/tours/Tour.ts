@@ -1,10 +1,4 @@
-import { seedHistory } from '../support/seedHistory';
 import type { Preview } from '../support/Preview';
 
 /** Walks through related screens, and calls `capture` at each state with a unique name. */
 export type Tour = (preview: Preview, capture: (name: string) => Promise<void>) => Promise<void>;
-
-export async function openWithHistory(preview: Preview, scenario = 'granted'): Promise<void> {
-  await preview.open(`scenario=${scenario}`);
-  await seedHistory(preview);
-}

@@ -5,6 +5,3 @@ import type { Tour } from './Tour';
 
 /** Every screen and state, for the screenshots and the accessibility audit. */
 export const ALL_TOURS: Record<string, Tour> = { ...STARTUP_TOURS, ...SWIPE_TOURS, ...TAB_TOURS };
-
-/** Covers the longest transition, a card's spring. */
-export const SETTLE_DELAY_MS = 500;

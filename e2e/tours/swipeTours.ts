@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 import { SWIPE_DIRECTIONS } from '../../src/domain/swipe';
-import { openWithHistory, type Tour } from './Tour';
+import { openWithHistory } from '../support/seedHistory';
+import type { Tour } from './Tour';
 
 export const SWIPE_TOURS: Record<string, Tour> = {
   async swipe(preview, capture) {
@@ -18,7 +19,7 @@ export const SWIPE_TOURS: Record<string, Tour> = {
       await preview.startDrag(preview.getTopCard(), direction, 0.36);
       await capture(`swipe-drag-${direction}`);
       await preview.sendTouch('touchCancel', []);
-      await preview.page.waitForTimeout(500);
+      await preview.waitForAnimations();
     }
     await preview.press(t('swipe.more'));
     await capture('swipe-menu');
@@ -54,6 +55,7 @@ export const SWIPE_TOURS: Record<string, Tour> = {
     const allYearsButton = page.getByRole('button', {
       name: new RegExp(`, ${t('home.allYears')},`),
     });
+    // A library from PHOTO_DIRECTORY may have no anniversary.
     if ((await allYearsButton.count()) === 0) return;
     await allYearsButton.click();
     await preview.swipe('left');
@@ -71,6 +73,7 @@ export const SWIPE_TOURS: Record<string, Tour> = {
     await preview.press(t('deckName.sizeDescending'));
     await preview.waitForCard();
     await capture('swipe-biggest-first');
+    // A library from PHOTO_DIRECTORY has no videos.
     if (!(await preview.getByLabel('button', t('asset.play')).isVisible())) return;
     await preview.press(t('asset.play'));
     await capture('viewer-video');

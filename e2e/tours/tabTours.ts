@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
-import { openWithHistory, type Tour } from './Tour';
+import { openWithHistory } from '../support/seedHistory';
+import type { Tour } from './Tour';
 
 export const TAB_TOURS: Record<string, Tour> = {
   async home(preview, capture) {
