@@ -1,7 +1,7 @@
 import type { AssetMetadata } from '../../src/domain/asset';
 import type { LibraryContents } from './MediaManifest';
 import { hashString, Random } from './random';
-import { ALBUM_TITLES, FORMATS, SAMPLE_DIRECTORY_URI, type Format } from './sampleCatalog';
+import { ALBUM_TITLES, FORMATS, type Format } from './sampleCatalog';
 import {
   createBurstShots,
   createCoverShots,
@@ -136,8 +136,4 @@ export function createSampleLibrary({
     };
   });
   return { assets, albums };
-}
-
-export function getPosterUri(videoUri: string): string {
-  return videoUri.replace(/^\/videos(.+)\.webm$/, `${SAMPLE_DIRECTORY_URI}$1.jpg`);
 }

@@ -154,3 +154,7 @@ export function getBurstFrameUri(scene: SceneName, frameIndex: number): string {
 export function getVideoUri({ scene, format }: VideoClip): string {
   return `/videos/${scene}-${format}.webm`;
 }
+
+export function getPosterUri(videoUri: string): string {
+  return videoUri.replace(/^\/videos(.+)\.webm$/, `${SAMPLE_DIRECTORY_URI}$1.jpg`);
+}

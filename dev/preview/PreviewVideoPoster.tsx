@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 
 import type { VideoPosterProps } from '../../src/services/Services';
-import { getPosterUri } from '../media/createSampleLibrary';
+import { getPosterUri } from '../media/sampleCatalog';
 
 export function PreviewVideoPoster({
   asset,

@@ -1,3 +1,5 @@
+// Regenerates docs/screenshots.jpg after `npm run screenshots`:
+// npx tsx dev/scripts/renderReadmeImage.ts
 import sharp from 'sharp';
 
 const SCREENSHOT_PATHS = [

@@ -7,13 +7,13 @@ import path from 'node:path';
 import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
-import { getPosterUri } from '../media/createSampleLibrary';
 import { Random } from '../media/random';
 import {
   BURST_FRAME_COUNT,
   BURST_SCENES,
   getBurstFrameUri,
   getPictureUri,
+  getPosterUri,
   getVideoUri,
   LANDSCAPE_FORMAT_SCENES,
   PANORAMA_SCENES,

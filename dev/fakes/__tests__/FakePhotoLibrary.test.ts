@@ -1,28 +1,15 @@
-import type { AssetMetadata } from '../../../src/domain/asset';
+import { createMetadata } from '../../../testing/factories';
 import { FakeAppLifecycle } from '../FakeAppLifecycle';
 import type { DevicePlatform, DeviceSnapshot, FakeDeviceOptions } from '../FakeDevice';
 import { FakePhotoLibrary } from '../FakePhotoLibrary';
 
-function createAsset(id: string, creationTime: number): AssetMetadata {
-  return {
-    id,
-    uri: id,
-    filename: `${id}.jpg`,
-    mediaType: 'photo',
-    subtype: null,
-    width: 4,
-    height: 3,
-    durationMs: 0,
-    creationTime,
-    modificationTime: null,
-    isFavorite: false,
-  };
-}
-
-function createLibrary(platform: DevicePlatform, options: Partial<FakeDeviceOptions> = {}) {
+function createFakeLibrary(platform: DevicePlatform, options: Partial<FakeDeviceOptions> = {}) {
   const appLifecycle = new FakeAppLifecycle();
   const contents = {
-    assets: [createAsset('a', 1), createAsset('b', 2)],
+    assets: [
+      createMetadata({ id: 'a', creationTime: 1 }),
+      createMetadata({ id: 'b', creationTime: 2 }),
+    ],
     albums: [{ id: 'album', title: 'Album', assetIds: ['a', 'b'] }],
   };
   const library = new FakePhotoLibrary({
@@ -47,7 +34,7 @@ it.each([
   ['ios', ['blocked', 'blocked']],
   ['android', ['denied', 'blocked']],
 ] as const)('reports two denials on %s as %j', async (platform, expectedStatuses) => {
-  const { library } = createLibrary(platform, { permissionStatus: 'undetermined' });
+  const { library } = createFakeLibrary(platform, { permissionStatus: 'undetermined' });
   library.prompts.permission.setResponse('deny');
 
   const statuses = [await library.requestPermission(), await library.requestPermission()];
@@ -56,13 +43,13 @@ it.each([
 });
 
 it('returns no rows without permission', async () => {
-  const { library } = createLibrary('ios', { permissionStatus: 'blocked' });
+  const { library } = createFakeLibrary('ios', { permissionStatus: 'blocked' });
 
   expect(await library.getAllAssets()).toEqual([]);
 });
 
 it('returns the rows from the start of a held read', async () => {
-  const { library } = createLibrary('ios');
+  const { library } = createFakeLibrary('ios');
   const releaseReads = library.operations.read.hold();
 
   const read = library.getAllAssets();
@@ -74,24 +61,24 @@ it('returns the rows from the start of a held read', async () => {
 
 it('restores deletions and favorites from a snapshot', async () => {
   let snapshot: DeviceSnapshot | undefined;
-  const { library } = createLibrary('ios', { onSnapshotChange: (value) => (snapshot = value) });
+  const { library } = createFakeLibrary('ios', { onSnapshotChange: (value) => (snapshot = value) });
   await library.deleteAssets(['a']);
   await library.setFavorite('b', true);
 
-  const { library: restoredLibrary } = createLibrary('ios', snapshot);
+  const { library: restoredLibrary } = createFakeLibrary('ios', snapshot);
 
   expect(await restoredLibrary.getAllAssets()).toMatchObject([{ id: 'b', isFavorite: true }]);
 });
 
 describe('on iOS', () => {
   it('rejects album listing under limited access', async () => {
-    const { library } = createLibrary('ios', LIMITED_ACCESS);
+    const { library } = createFakeLibrary('ios', LIMITED_ACCESS);
 
     await expect(library.getAlbums()).rejects.toThrow('limited access');
   });
 
   it('emits an update for a favorite write by the app', async () => {
-    const { library } = createLibrary('ios');
+    const { library } = createFakeLibrary('ios');
     const listener = subscribeToChanges(library);
 
     await library.setFavorite('a', true);
@@ -100,7 +87,7 @@ describe('on iOS', () => {
   });
 
   it('resolves the limited picker before the selection changes', async () => {
-    const { library } = createLibrary('ios', LIMITED_ACCESS);
+    const { library } = createFakeLibrary('ios', LIMITED_ACCESS);
     library.prompts.selection.hold();
 
     await library.presentLimitedAccessPicker();
@@ -109,7 +96,7 @@ describe('on iOS', () => {
   });
 
   it('skips a missing id in a deletion', async () => {
-    const { library } = createLibrary('ios');
+    const { library } = createFakeLibrary('ios');
 
     expect(await library.deleteAssets(['a', 'missing'])).toBe('confirmed');
     expect(library.device.getAsset('a')).toBeUndefined();
@@ -118,7 +105,7 @@ describe('on iOS', () => {
 
 describe('on Android', () => {
   it('prompts once for each asset whose favorite flag is written', async () => {
-    const { library } = createLibrary('android');
+    const { library } = createFakeLibrary('android');
 
     await library.setFavorite('a', true);
     await library.setFavorite('a', false);
@@ -128,7 +115,7 @@ describe('on Android', () => {
   });
 
   it('emits no event for a favorite write', async () => {
-    const { library } = createLibrary('android');
+    const { library } = createFakeLibrary('android');
     const listener = subscribeToChanges(library);
 
     await library.setFavorite('a', true);
@@ -137,7 +124,7 @@ describe('on Android', () => {
   });
 
   it('sends the app to the background and back for a prompt', async () => {
-    const { library, appLifecycle } = createLibrary('android');
+    const { library, appLifecycle } = createFakeLibrary('android');
     const listener = jest.fn();
     appLifecycle.subscribe(listener);
 
@@ -147,19 +134,19 @@ describe('on Android', () => {
   });
 
   it('rejects a deletion that contains a missing id', async () => {
-    const { library } = createLibrary('android');
+    const { library } = createFakeLibrary('android');
 
     await expect(library.deleteAssets(['a', 'missing'])).rejects.toThrow('missing asset');
   });
 
   it('rejects a deletion of more than 2,000 ids', async () => {
-    const { library } = createLibrary('android');
+    const { library } = createFakeLibrary('android');
 
     await expect(library.deleteAssets(Array(2001).fill('a'))).rejects.toThrow('2001 ids');
   });
 
   it('rejects a prompt while another is open', async () => {
-    const { library } = createLibrary('android');
+    const { library } = createFakeLibrary('android');
     library.prompts.favorite.hold();
     library.setFavorite('a', true);
 

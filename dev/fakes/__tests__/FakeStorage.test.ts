@@ -1,10 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { FakeStorage } from '../FakeStorage';
 
 const MEGABYTE = 1024 * 1024;
-
-function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 it('writes a value over 2 MB of UTF-8 but cannot read it', async () => {
   const storage = new FakeStorage();
@@ -36,24 +34,36 @@ it('fails only the requested number of writes', async () => {
   expect(storage.getValue('key')).toBe('second');
 });
 
-it('keeps only the entries written before a crash', async () => {
-  const storage = new FakeStorage();
-  const onSettled = jest.fn();
-  storage.crashAfterEntries(1);
+describe('a crash during a write', () => {
+  async function createRevivedStorage() {
+    const storage = new FakeStorage();
+    const onSettled = jest.fn();
+    storage.crashAfterEntries(1);
+    storage
+      .multiSet([
+        ['first', '1'],
+        ['second', '2'],
+      ])
+      .then(onSettled, onSettled);
+    await setImmediate();
+    storage.multiRemove(['first']).then(onSettled, onSettled);
+    storage.revive();
+    await setImmediate();
+    return { storage, onSettled };
+  }
 
-  storage
-    .multiSet([
+  it('keeps only the entries written before it', async () => {
+    const { storage } = await createRevivedStorage();
+
+    expect(await storage.multiGet(['first', 'second'])).toEqual([
       ['first', '1'],
-      ['second', '2'],
-    ])
-    .then(onSettled, onSettled);
-  await flushPromises();
-  storage.multiRemove(['first']).then(onSettled, onSettled);
-  storage.revive();
+      ['second', null],
+    ]);
+  });
 
-  expect(await storage.multiGet(['first', 'second'])).toEqual([
-    ['first', '1'],
-    ['second', null],
-  ]);
-  expect(onSettled).not.toHaveBeenCalled();
+  it('settles neither the interrupted call nor a later one', async () => {
+    const { onSettled } = await createRevivedStorage();
+
+    expect(onSettled).not.toHaveBeenCalled();
+  });
 });

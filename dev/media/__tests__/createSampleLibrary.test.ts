@@ -1,5 +1,5 @@
 import { getFingerprint, type AssetMetadata } from '../../../src/domain/asset';
-import { createSampleLibrary, getPosterUri } from '../createSampleLibrary';
+import { createSampleLibrary } from '../createSampleLibrary';
 
 const TODAY = new Date(2027, 0, 10);
 
@@ -81,13 +81,5 @@ describe('createSampleLibrary', () => {
     for (const asset of commonAssets) {
       expect(laterAssets.get(asset.id)).toMatchObject(getFingerprint(asset));
     }
-  });
-});
-
-describe('getPosterUri', () => {
-  it('maps a clip to its rendered picture', () => {
-    expect(getPosterUri('/videos/sunsetSail-landscapeVideo.webm')).toBe(
-      '/media/samples/sunsetSail-landscapeVideo.jpg',
-    );
   });
 });

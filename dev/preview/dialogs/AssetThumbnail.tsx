@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { AssetMetadata } from '../../../src/domain/asset';
-import { getPosterUri } from '../../media/createSampleLibrary';
+import { getPosterUri } from '../../media/sampleCatalog';
 
 export function AssetThumbnail({ asset }: { asset: AssetMetadata }): ReactElement {
   const uri = asset.mediaType === 'video' ? getPosterUri(asset.uri) : asset.uri;

@@ -1,3 +1,4 @@
+import { getCyclicItem } from '../../media/random';
 import {
   drawCircle,
   drawPath,
@@ -63,7 +64,7 @@ export function createCanalHouses(baseline: number): Layer {
     repeat(Math.ceil(width / 126) + 1, (index) => {
       const floorCount = random.getInteger(4, 5);
       const height = floorCount * 62 + 14;
-      const color = colors[(index * 3) % colors.length] ?? '';
+      const color = getCyclicItem(colors, index * 3);
       const facade = `M0 0V${-height}${random.getItem(roofs)}V0`;
       const windows = repeat(floorCount * 3, (windowIndex) => {
         const [x, y] = [
@@ -139,7 +140,7 @@ export function createFerrisWheel(): Layer {
   return (canvas) => {
     const spokes = repeat(20, (index) => {
       const [x, y] = [Math.cos((index * Math.PI) / 10), Math.sin((index * Math.PI) / 10)];
-      const color = ['#ff7ab8', '#ffd166', '#7de3ff', '#c4a0ff'][index % 4] ?? '';
+      const color = getCyclicItem(['#ff7ab8', '#ffd166', '#7de3ff', '#c4a0ff'], index);
       return (
         drawStroke(`M0 0L${x * 230} ${y * 230}`, color, 1.6, 0.8) +
         repeat(8, (bulb) =>
