@@ -4,10 +4,10 @@ import path from 'node:path';
 
 import appConfig from '../../app.config';
 import { version } from '../../package.json';
+import { LANGUAGES } from '../../src/domain/settings';
 import { findLibraryFiles, generateNativeProjects } from './support/nativeProjects';
 
 const PREBUILD_TIMEOUT_MS = 180_000;
-const LANGUAGES = ['en', 'ru', 'de', 'es', 'fr'];
 
 let outputDirectory: string;
 

@@ -29,9 +29,15 @@ describe('Home before indexing ends', () => {
     await renderAppWithServices(services);
   });
 
-  it('shows covers and the stored count, and marks the other counts as loading', () => {
+  it('shows covers', () => {
     expect(getImageIds(getButton(/^Random Shuffle/))).toHaveLength(3);
+  });
+
+  it('shows the stored count', () => {
     expect(getStat('Swiped: 2')).toBeOnTheScreen();
+  });
+
+  it('marks a count that needs the index as loading', () => {
     expect(getStat('To let go: Loading')).toBeOnTheScreen();
   });
 

@@ -31,6 +31,10 @@ function getTabBarHeight(): number {
 
 let app: TestApp;
 
+async function pressBackButton(): Promise<void> {
+  await act(() => app.backButtonHandlers.forEach((handler) => handler()));
+}
+
 beforeEach(async () => {
   app = await renderApp({ seedHistory: letGoOnThreeDays });
   await openTab('Review');
@@ -112,12 +116,19 @@ describe('selecting in Review', () => {
     expect(getHeading('2 selected')).toBeOnTheScreen();
   });
 
-  it('ends with the back button, and then releases that button', async () => {
+  it('ends with the back button', async () => {
     await pressButton('Select, Today');
 
-    await act(() => app.backButtonHandlers.forEach((handler) => handler()));
+    await pressBackButton();
 
     expect(getHeading('Review')).toBeOnTheScreen();
+  });
+
+  it('releases the back button once it has ended', async () => {
+    await pressButton('Select, Today');
+
+    await pressBackButton();
+
     expect(app.backButtonHandlers.size).toBe(0);
   });
 

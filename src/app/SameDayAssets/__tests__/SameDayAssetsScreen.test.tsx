@@ -65,9 +65,9 @@ describe('comparing', () => {
   beforeEach(() => pressButton(/^Compare/));
 
   it('starts with the favourite and the earlier keep ticked', () => {
-    const tickedTiles = screen.getAllByRole('checkbox', { checked: true });
+    const checkedTiles = screen.getAllByRole('checkbox', { checked: true });
 
-    expect(tickedTiles.flatMap((tile) => getImageIds(tile))).toEqual(['burst-0', 'burst-1']);
+    expect(checkedTiles.flatMap((tile) => getImageIds(tile))).toEqual(['burst-0', 'burst-1']);
   });
 
   it('sends the unticked shots to Review', async () => {

@@ -96,11 +96,17 @@ describe('"Reset swipe history"', () => {
     expect(getTab('Review, 3 waiting')).toBeOnTheScreen();
   });
 
-  it('empties Review and keeps the lifetime count', async () => {
+  it('empties Review', async () => {
     await pressButton('Reset');
     await openTab('Home');
 
     expect(getStat('To let go: 0')).toBeOnTheScreen();
+  });
+
+  it('keeps the lifetime count', async () => {
+    await pressButton('Reset');
+    await openTab('Home');
+
     expect(getStat('Swiped: 3')).toBeOnTheScreen();
   });
 });
@@ -114,20 +120,30 @@ describe('privacy', () => {
     expect(app.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
+  it('says when access is limited', async () => {
+    await openSettings({ permissionStatus: 'limited' });
+
+    expect(getButton(/^Photo access, Selected photos/)).toBeOnTheScreen();
+  });
+
   it('offers the photo picker under limited access', async () => {
     const { photoLibrary } = await openSettings({ permissionStatus: 'limited' });
 
     await pressButton('Choose more photos');
 
-    expect(getButton(/^Photo access, Selected photos/)).toBeOnTheScreen();
     expect(photoLibrary.prompts.selection.requests).toHaveLength(1);
+  });
+
+  it('says that the app works on the phone', async () => {
+    await openSettings();
+
+    expect(screen.getByText(/^Riffle works entirely on this phone/)).toBeOnTheScreen();
   });
 
   it('mentions iCloud only on iOS', async () => {
     await openSettings();
 
-    expect(screen.getByText(/^Riffle works entirely on this phone/)).toBeOnTheScreen();
-    expect(screen.queryByText(/iCloud/) !== null).toBe(PLATFORM === 'ios');
+    expect(screen.queryAllByText(/iCloud/)).toHaveLength(PLATFORM === 'ios' ? 1 : 0);
   });
 });
 

@@ -50,18 +50,6 @@ describe('stored data', () => {
     expect(getHeading('Riffle needs an update')).toBeOnTheScreen();
   });
 
-  it('reports an unreadable value and opens the rest', async () => {
-    const services = await createAppServices({ pendingAssetCount: 2 });
-    services.storage.setValue(getCollectionKey('decks'), '{');
-
-    await renderAppWithServices(services);
-
-    expect(getHeading("Some saved data couldn't be read")).toBeOnTheScreen();
-    await pressButton('Got it');
-    expect(queryHeading("Some saved data couldn't be read")).toBeNull();
-    expect(getStat('To let go: 2')).toBeOnTheScreen();
-  });
-
   it('reports a failed write', async () => {
     const { storage } = await renderApp();
     await openShuffle();
@@ -83,6 +71,27 @@ describe('stored data', () => {
 
     expect(getTopCardId()).toBe(assetId);
     expect(screen.getByText('3 of 10')).toBeOnTheScreen();
+  });
+});
+
+describe('an unreadable stored value', () => {
+  const DIALOG_TITLE = "Some saved data couldn't be read";
+
+  beforeEach(async () => {
+    const services = await createAppServices({ pendingAssetCount: 2 });
+    services.storage.setValue(getCollectionKey('decks'), '{');
+    await renderAppWithServices(services);
+  });
+
+  it('is reported', () => {
+    expect(getHeading(DIALOG_TITLE)).toBeOnTheScreen();
+  });
+
+  it('leaves the rest of the history available after "Got it"', async () => {
+    await pressButton('Got it');
+
+    expect(queryHeading(DIALOG_TITLE)).toBeNull();
+    expect(getStat('To let go: 2')).toBeOnTheScreen();
   });
 });
 

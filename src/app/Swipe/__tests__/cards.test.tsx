@@ -26,38 +26,31 @@ const IMAGE_LOAD_TIMEOUT_MS = 15_000;
 const LOAD_ERROR = "Couldn't load this photo";
 
 describe('a card whose image is loading', () => {
-  beforeEach(() => setImageResponse('none'));
-
-  it('refuses a left swipe', async () => {
+  beforeEach(async () => {
+    setImageResponse('none');
     await renderApp();
     await openOrderedDeck();
+  });
 
+  it('refuses a left swipe', async () => {
     await swipe('left');
 
     expect(getTopCardId()).toBe('asset-0');
   });
 
   it('refuses the "Let go" button', async () => {
-    await renderApp();
-    await openOrderedDeck();
-
     await pressButton('Let go');
 
     expect(getTopCardId()).toBe('asset-0');
   });
 
   it('takes a right swipe', async () => {
-    await renderApp();
-    await openOrderedDeck();
-
     await swipe('right');
 
     expect(getTopCardId()).toBe('asset-1');
   });
 
   it('reports a failure after the timeout', async () => {
-    await renderApp();
-    await openOrderedDeck();
     expect(screen.queryByText(LOAD_ERROR)).toBeNull();
 
     await advanceTime(IMAGE_LOAD_TIMEOUT_MS);

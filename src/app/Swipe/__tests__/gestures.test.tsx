@@ -152,9 +152,12 @@ describe.each([
 });
 
 describe('undo', () => {
-  it('reverts only the last swipe', async () => {
+  beforeEach(async () => {
     await renderApp();
     await openOrderedDeck();
+  });
+
+  it('reverts only the last swipe', async () => {
     await swipe('right', 'right');
 
     await pressButton('Undo');
@@ -164,8 +167,6 @@ describe('undo', () => {
   });
 
   it('returns a card that can be swiped again', async () => {
-    await renderApp();
-    await openOrderedDeck();
     await swipe('right');
     await pressButton('Undo');
 
@@ -176,8 +177,6 @@ describe('undo', () => {
   });
 
   it('survives the full view', async () => {
-    await renderApp();
-    await openOrderedDeck();
     await swipe('right');
 
     await pressButton('More actions', 'Open full view', 'Back', 'Undo');
@@ -186,8 +185,6 @@ describe('undo', () => {
   });
 
   it('ends when Swipe closes', async () => {
-    await renderApp();
-    await openOrderedDeck();
     await swipe('right');
 
     await pressButton('Back');

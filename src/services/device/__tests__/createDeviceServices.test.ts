@@ -2,9 +2,6 @@ import { Linking } from 'react-native';
 
 import { createDeviceServices } from '../createDeviceServices';
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),

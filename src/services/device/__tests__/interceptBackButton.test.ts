@@ -9,16 +9,26 @@ const addEventListener = jest
 
 beforeEach(() => jest.clearAllMocks());
 
+/** Returns whether the latest listener consumed the event. */
+function emitBackPress() {
+  const listener = addEventListener.mock.lastCall?.[1];
+  return listener?.({ type: 'hardwareBackPress', timeStamp: 0 });
+}
+
 describe('interceptBackButton', () => {
-  it('calls onPress and consumes the event, so that the navigator does not go back', () => {
+  it('calls onPress', () => {
     const onPress = jest.fn();
     interceptBackButton(onPress);
-    const listener = addEventListener.mock.lastCall?.[1];
 
-    const isConsumed = listener?.({ type: 'hardwareBackPress', timeStamp: 0 });
+    emitBackPress();
 
     expect(onPress).toHaveBeenCalledTimes(1);
-    expect(isConsumed).toBe(true);
+  });
+
+  it('consumes the event, so that the navigator does not go back', () => {
+    interceptBackButton(jest.fn());
+
+    expect(emitBackPress()).toBe(true);
   });
 
   it('removes the listener when the returned function is called', () => {

@@ -6,7 +6,7 @@ import {
   changeAccess,
   changeLibrary,
   crashDuring,
-  restart,
+  restartApp,
   returnToForeground,
   setLibraryFailure,
   setStorageFailure,
@@ -16,14 +16,14 @@ import type { Operation } from './Operation';
 import {
   deleteAssets,
   openShuffle,
-  rescue,
+  rescueSelection,
   resetHistory,
   resumeDeck,
-  showSkipped,
-  skip,
+  showSkippedCards,
+  skipTopCard,
   startDeck,
-  swipe,
-  undo,
+  swipeCards,
+  undoLastSwipe,
 } from './userOperations';
 
 function createOperations<Arguments extends unknown[]>(
@@ -47,18 +47,18 @@ const stride = fc.integer({ min: 1, max: 3 });
 
 /** Each is one operation of the app, so a crash may leave the counters behind by only that much. */
 const singleOperation = chooseByWeight(
-  [12, createOperations(swipe, direction)],
-  [4, createOperations(undo)],
-  [3, createOperations(rescue, stride)],
+  [12, createOperations(swipeCards, direction)],
+  [4, createOperations(undoLastSwipe)],
+  [3, createOperations(rescueSelection, stride)],
   [5, createOperations(deleteAssets, stride, deletionOutcome)],
   [1, createOperations(resetHistory)],
 );
 
 const anyOperation = chooseByWeight(
   [25, singleOperation],
-  [4, createOperations(swipe, direction, fc.constantFrom(2, 3, 3, 95))],
-  [2, createOperations(skip)],
-  [1, createOperations(showSkipped)],
+  [4, createOperations(swipeCards, direction, fc.constantFrom(2, 3, 3, 95))],
+  [2, createOperations(skipTopCard)],
+  [1, createOperations(showSkippedCards)],
   [3, createOperations(startDeck, fc.constantFrom('oldest', 'recent'), fc.boolean())],
   [2, createOperations(openShuffle, fc.constantFrom(0.1, 0.5, 0.9))],
   [2, createOperations(resumeDeck, fc.nat(5))],
@@ -75,7 +75,7 @@ const anyOperation = chooseByWeight(
   [2, createOperations(setLibraryFailure, fc.constantFrom(false, false, false, true))],
   [3, createOperations(setStorageFailure, fc.constantFrom('none', 'once', 'persistent'))],
   [1, createOperations(returnToForeground)],
-  [2, createOperations(restart)],
+  [2, createOperations(restartApp)],
   [4, createOperations(crashDuring, singleOperation, fc.nat(7))],
 );
 

@@ -6,7 +6,7 @@ import { closeDeck, pickItem, type Operation } from './Operation';
 
 export type OutsideChange = 'add' | 'remove' | 'reassign';
 
-async function foregroundApp(model: AppModel, app: AppDriver): Promise<void> {
+async function foregroundModelAndApp(model: AppModel, app: AppDriver): Promise<void> {
   model.readLibrary();
   await app.testStore.returnToForeground();
 }
@@ -16,13 +16,13 @@ function setStorageFailing(model: AppModel, app: AppDriver, isFailing: boolean):
   app.testStore.storage.operations.write.setFailing(isFailing);
 }
 
-async function restartApp(model: AppModel, app: AppDriver): Promise<void> {
+async function restartModelAndApp(model: AppModel, app: AppDriver): Promise<void> {
   model.restart();
   await app.restart();
 }
 
 export function returnToForeground(): Operation {
-  return { label: 'returnToForeground', apply: foregroundApp };
+  return { label: 'returnToForeground', apply: foregroundModelAndApp };
 }
 
 /** Prefers assets that have a decision, since a change to those can lose data. */
@@ -42,14 +42,21 @@ export function changeLibrary(
           : pickItem([...decidedIds, ...Object.keys(model.device)], assetIndex);
       if (id === undefined) return;
 
-      if (change === 'remove') delete model.device[id];
-      else model.device[id] = fingerprint.filename;
+      switch (change) {
+        case 'add':
+          model.device[id] = fingerprint.filename;
+          app.device.addAssets([createMetadata({ id, ...fingerprint })], { isSilent });
+          break;
+        case 'reassign':
+          model.device[id] = fingerprint.filename;
+          app.device.updateAsset(id, fingerprint, { isSilent });
+          break;
+        case 'remove':
+          delete model.device[id];
+          app.device.removeAssets([id], { isSilent });
+          break;
+      }
       if (!isSilent) model.readLibrary();
-
-      if (change === 'add')
-        app.device.addAssets([createMetadata({ id, ...fingerprint })], { isSilent });
-      else if (change === 'remove') app.device.removeAssets([id], { isSilent });
-      else app.device.updateAsset(id, fingerprint, { isSilent });
     },
   };
 }
@@ -65,7 +72,7 @@ export function changeAccess(access: Access, stride: number): Operation {
       app.device.setPermissionStatus(access);
       // The Permission screen replaces Swipe.
       if (access === 'blocked') closeDeck(model, app);
-      await foregroundApp(model, app);
+      await foregroundModelAndApp(model, app);
     },
   };
 }
@@ -76,7 +83,7 @@ export function setLibraryFailure(isFailing: boolean): Operation {
     async apply(model, app) {
       model.isLibraryFailing = isFailing;
       app.testStore.photoLibrary.operations.read.setFailing(isFailing);
-      await foregroundApp(model, app);
+      await foregroundModelAndApp(model, app);
     },
   };
 }
@@ -88,13 +95,13 @@ export function setStorageFailure(mode: 'none' | 'once' | 'persistent'): Operati
       setStorageFailing(model, app, mode === 'persistent');
       // The retry hides a single failure, so the model ignores it.
       if (mode === 'once') app.testStore.storage.operations.write.failNext();
-      await foregroundApp(model, app);
+      await foregroundModelAndApp(model, app);
     },
   };
 }
 
-export function restart(): Operation {
-  return { label: 'restart', apply: restartApp };
+export function restartApp(): Operation {
+  return { label: 'restartApp', apply: restartModelAndApp };
 }
 
 /** The process dies after writing `entryCount` entries, which include any dirty keys. */
@@ -115,7 +122,7 @@ export function crashDuring(operation: Operation, entryCount: number): Operation
         after: model.history,
       });
       model.storedHistory = stored;
-      await restartApp(model, app);
+      await restartModelAndApp(model, app);
     },
   };
 }

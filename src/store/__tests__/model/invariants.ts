@@ -1,13 +1,16 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { getIds } from '../../../../testing/factories';
+import { getPendingIds } from '../../../../testing/stateHelpers';
 import { getQueuedIds } from '../../../../testing/swipeHelpers';
-import { selectPendingAssets } from '../../decisions/decisionSelectors';
 import { selectRemainingCount } from '../../decks/deckSelectors';
 import { getDecisionsById, getStoredState } from '../../persistence/__tests__/support/storedState';
 import type { StoredState } from '../../persistence/storageFormat';
 import type { AppDriver } from './AppDriver';
 import type { AppModel, History } from './AppModel';
+
+/** The app loads the next page once this many cards remain in the queue. */
+const PREFETCH_THRESHOLD = 10;
 
 function toHistory(stored: StoredState): History {
   const decisions: History['decisions'] = {};
@@ -45,7 +48,7 @@ function expectSameDeviceContents(model: AppModel, app: AppDriver): void {
 }
 
 function expectSameReviewList(model: AppModel, app: AppDriver): void {
-  expectSameIds(getIds(selectPendingAssets(app.store.getState())), model.getPendingIds());
+  expectSameIds(getPendingIds(app.store), model.getPendingIds());
 }
 
 function expectSameRemainingCounts(model: AppModel, app: AppDriver): void {
@@ -59,7 +62,7 @@ function expectSameRemainingCounts(model: AppModel, app: AppDriver): void {
 function expectSameCards(model: AppModel, app: AppDriver): void {
   const queuedIds = getQueuedIds(app.store);
   const offeredIds = model.getOfferedIds();
-  const hasUnloadedPage = queuedIds.length > 10;
+  const hasUnloadedPage = queuedIds.length > PREFETCH_THRESHOLD;
   expectSameIds(
     queuedIds,
     hasUnloadedPage ? offeredIds.filter((id) => queuedIds.includes(id)) : offeredIds,

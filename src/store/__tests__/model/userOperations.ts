@@ -69,9 +69,9 @@ export function resumeDeck(deckIndex: number): Operation {
 }
 
 /** Resumes the newest deck when none is open. */
-export function swipe(direction: Direction, cardCount = 1): Operation {
+export function swipeCards(direction: Direction, cardCount = 1): Operation {
   return {
-    label: `swipe(${direction}, cardCount=${cardCount})`,
+    label: `swipeCards(${direction}, cardCount=${cardCount})`,
     apply(model, app) {
       if (!model.session) openDeck(model, app, Object.keys(model.history.decks).at(-1));
       for (let count = 0; count < cardCount && model.getOfferedIds().length > 0; count++) {
@@ -83,9 +83,9 @@ export function swipe(direction: Direction, cardCount = 1): Operation {
   };
 }
 
-export function undo(): Operation {
+export function undoLastSwipe(): Operation {
   return {
-    label: 'undo',
+    label: 'undoLastSwipe',
     apply(model, app) {
       const assetId = model.session?.lastSwipe?.assetId;
       model.undo();
@@ -95,9 +95,9 @@ export function undo(): Operation {
   };
 }
 
-export function skip(): Operation {
+export function skipTopCard(): Operation {
   return {
-    label: 'skip',
+    label: 'skipTopCard',
     apply(model, app) {
       const [card] = selectQueuedCards(app.store.getState());
       if (!model.session || !card) return;
@@ -107,9 +107,9 @@ export function skip(): Operation {
   };
 }
 
-export function showSkipped(): Operation {
+export function showSkippedCards(): Operation {
   return {
-    label: 'showSkipped',
+    label: 'showSkippedCards',
     apply(model, app) {
       if (model.session) model.session.skippedIds = [];
       app.store.dispatch(skippedCardsRestored());
@@ -117,9 +117,9 @@ export function showSkipped(): Operation {
   };
 }
 
-export function rescue(stride: number): Operation {
+export function rescueSelection(stride: number): Operation {
   return {
-    label: `rescue(stride=${stride})`,
+    label: `rescueSelection(stride=${stride})`,
     apply(model, app) {
       const assetIds = selectIds(model, stride);
       model.rescue(assetIds);

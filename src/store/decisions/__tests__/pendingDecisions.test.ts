@@ -36,7 +36,7 @@ it('sums up the pending photos, videos and size', async () => {
 });
 
 describe('a pending asset that is deleted outside the app', () => {
-  async function deleteOutside() {
+  async function deleteAssetExternally() {
     const testStore = await createTestStore({ pendingAssetCount: 2 });
     testStore.photoLibrary.device.removeAssets(['asset-0']);
     await testStore.returnToForeground();
@@ -44,19 +44,19 @@ describe('a pending asset that is deleted outside the app', () => {
   }
 
   it('is marked deleted', async () => {
-    const { store } = await deleteOutside();
+    const { store } = await deleteAssetExternally();
 
     expect(findDecision(store, 'asset-0')?.state).toBe('deleted');
   });
 
   it('does not raise the deleted total', async () => {
-    const { store } = await deleteOutside();
+    const { store } = await deleteAssetExternally();
 
     expect(selectStats(store.getState())).toMatchObject({ deletedTotal: 0, clearedBytes: 0 });
   });
 
   it('is not pending again once it is restored', async () => {
-    const { store, photoLibrary, returnToForeground } = await deleteOutside();
+    const { store, photoLibrary, returnToForeground } = await deleteAssetExternally();
 
     photoLibrary.device.addAssets(createLibrary(1));
     await returnToForeground();
@@ -65,7 +65,7 @@ describe('a pending asset that is deleted outside the app', () => {
   });
 
   it('is offered by decks again once it is restored', async () => {
-    const { store, photoLibrary, returnToForeground } = await deleteOutside();
+    const { store, photoLibrary, returnToForeground } = await deleteAssetExternally();
     photoLibrary.device.addAssets(createLibrary(1));
     await returnToForeground();
 

@@ -24,7 +24,7 @@ function getPosition(store: AppStore, deckId: string): string {
 
 describe.each(FILTERS)('a deck of type $type', (filter) => {
   describe.each([false, true])('with includeSwiped=%s', (includeSwiped) => {
-    async function swipeHalf() {
+    async function swipeHalfOfDeck() {
       const testStore = await createTestStore({ assets: createLibrary(300) });
       const deckId = openNewDeck(testStore.store, { filter, includeSwiped });
       const swipedIds = [
@@ -40,14 +40,14 @@ describe.each(FILTERS)('a deck of type $type', (filter) => {
     }
 
     it('resumes with the same upcoming cards', async () => {
-      const { store, resumeAfterRestart } = await swipeHalf();
+      const { store, resumeAfterRestart } = await swipeHalfOfDeck();
       const expectedIds = getQueuedIds(store).slice(0, 20);
 
       expect(getQueuedIds(await resumeAfterRestart()).slice(0, 20)).toEqual(expectedIds);
     });
 
     it('offers each asset once when one is added halfway', async () => {
-      const { photoLibrary, swipedIds, resumeAfterRestart } = await swipeHalf();
+      const { photoLibrary, swipedIds, resumeAfterRestart } = await swipeHalfOfDeck();
       photoLibrary.device.addAssets([createMetadataAt('2019-02-01T09:00')]);
 
       const offeredIds = [...swipedIds, ...finishDeck(await resumeAfterRestart())];
@@ -56,7 +56,7 @@ describe.each(FILTERS)('a deck of type $type', (filter) => {
     });
 
     it('misses no asset when swiped ones are deleted halfway', async () => {
-      const { photoLibrary, swipedIds, resumeAfterRestart } = await swipeHalf();
+      const { photoLibrary, swipedIds, resumeAfterRestart } = await swipeHalfOfDeck();
       photoLibrary.device.removeAssets(swipedIds);
 
       const offeredIds = finishDeck(await resumeAfterRestart());

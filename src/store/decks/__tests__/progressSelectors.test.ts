@@ -2,9 +2,9 @@ import { createTestStore } from '../../../../testing/createTestStore';
 import { getIds } from '../../../../testing/factories';
 import { openNewDeck, swipeCards, swipeTopCard } from '../../../../testing/swipeHelpers';
 import type { DeckFilter } from '../../../domain/deckFilter';
-import { prepareShortcutDeck } from '../deckThunks';
-import { exclusionFilterAdded } from '../../settings/settingsSlice';
 import { rescueAssets } from '../../decisions/decisionThunks';
+import { exclusionFilterAdded } from '../../settings/settingsSlice';
+import { prepareShortcutDeck } from '../deckThunks';
 import {
   selectKeptCovers,
   selectRevisitedCount,

@@ -1,8 +1,7 @@
 import { createTestStore, flushPromises } from '../../../../testing/createTestStore';
-import { getIds } from '../../../../testing/factories';
+import { getPendingIds } from '../../../../testing/stateHelpers';
 import { openNewDeck, swipeCards, swipeTopCard } from '../../../../testing/swipeHelpers';
 import { historyReset } from '../../actions';
-import { selectPendingAssets } from '../../decisions/decisionSelectors';
 import { deletePendingAssets } from '../../deletion/deletePendingAssets';
 import { selectStats } from '../../stats/statsSlice';
 import type { StoredState } from '../storageFormat';
@@ -88,7 +87,7 @@ describe.each(['ios', 'android'] as const)(
       async (entryCount) => {
         const store = await restartAfterInterruptedDeletion(entryCount);
 
-        expect(getIds(selectPendingAssets(store.getState()))).toEqual(['asset-2']);
+        expect(getPendingIds(store)).toEqual(['asset-2']);
       },
     );
 

@@ -2,10 +2,9 @@ import { createHash } from 'node:crypto';
 
 import { FakeStorage } from '../../../../dev/fakes/FakeStorage';
 import { createTestStore, flushPromises } from '../../../../testing/createTestStore';
-import { createLibrary } from '../../../../testing/factories';
+import { createIndexedAsset, createLibrary } from '../../../../testing/factories';
 import { openNewDeck, swipeTopCard } from '../../../../testing/swipeHelpers';
 import type { AssetMetadata } from '../../../domain/asset';
-import { createAsset } from '../../../domain/buildAssetIndex';
 import { addIsoDays } from '../../../domain/dateRange';
 import { createDecision } from '../../../domain/decision';
 import { getShardIndex } from '../../../domain/decisionShards';
@@ -49,9 +48,9 @@ describe.each([
 
   beforeAll(async () => {
     const store = await loadStore(storage);
-    const decidedAt = new Date().toISOString();
+    const decidedAt = '2026-03-01T12:00:00.000Z';
     const entries = createPhoneLibrary(DECISION_COUNT, createId).map((metadata, index) => {
-      const asset = createAsset(metadata, Date.now());
+      const asset = createIndexedAsset(metadata);
       const action = index % 2 === 0 ? 'keep' : 'letGo';
       const input = { asset, deckId: UUID, decidedAt, previousDecision: undefined };
       return { asset, decision: createDecision({ ...input, action }) };
@@ -97,7 +96,7 @@ describe('10,000 refused favorite events', () => {
     const assets = createPhoneLibrary(FAVORITE_EVENT_COUNT + 1, createAndroidId);
     const shardsByKey = new Map<string, FavoriteEvents>();
     for (const metadata of assets.slice(1)) {
-      const event = createFavoriteEvent(UUID, createAsset(metadata, Date.now()), true);
+      const event = createFavoriteEvent(UUID, createIndexedAsset(metadata), true);
       const key = getFavoriteShardKey(getShardIndex(event.assetId));
       shardsByKey.set(key, {
         ...shardsByKey.get(key),

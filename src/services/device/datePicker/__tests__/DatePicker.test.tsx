@@ -7,9 +7,6 @@ import { createDeviceServices } from '../../createDeviceServices';
 
 const mockDialogModule = { open: jest.fn(), dismiss: jest.fn() };
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.unmock('@react-native-community/datetimepicker');
 jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   const registry = jest.requireActual<typeof import('react-native').TurboModuleRegistry>(

@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import type { AssetMetadata } from '../../../../domain/asset';
+import { createMetadata } from '../../../../../testing/factories';
 import type { VideoPosterProps } from '../../../Services';
 import { createDeviceServices } from '../../createDeviceServices';
 
@@ -40,28 +40,9 @@ jest.mock('expo', () => {
   };
 });
 
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
 jest.mock('expo-image', () => ({ Image: 'Image' }));
 
 const { VideoPoster } = createDeviceServices();
-
-function createVideo(id: string): AssetMetadata {
-  return {
-    id,
-    uri: id,
-    filename: null,
-    mediaType: 'video',
-    subtype: null,
-    width: 1920,
-    height: 1080,
-    durationMs: 5000,
-    creationTime: null,
-    modificationTime: null,
-    isFavorite: false,
-  };
-}
 
 /** Cells are keyed by index, so a new id recycles one. */
 function createCells(assetIds: string[], props: Partial<VideoPosterProps> = {}): ReactElement {
@@ -70,7 +51,7 @@ function createCells(assetIds: string[], props: Partial<VideoPosterProps> = {}):
       {assetIds.map((assetId, cellIndex) => (
         <VideoPoster
           key={cellIndex}
-          asset={createVideo(assetId)}
+          asset={createMetadata({ id: assetId, uri: assetId, mediaType: 'video' })}
           resolution="thumbnail"
           contentFit="cover"
           style={null}
