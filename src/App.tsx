@@ -5,10 +5,10 @@ import { Appearance, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Provider } from 'react-redux';
 
+import { FavoritePromptDialog } from './app/Overlays/FavoritePromptDialog';
+import { Toast } from './app/Overlays/Toast';
 import { RecoveryScreen } from './app/Startup/RecoveryScreen';
 import { StartupGate } from './app/Startup/StartupGate';
-import { FavoritePromptDialog } from './components/FavoritePromptDialog';
-import { Toast } from './components/Toast';
 import { ColorSchemeContext } from './design/theme';
 import { ServicesContext } from './hooks/useServices';
 import { useAppSelector } from './hooks/useStore';

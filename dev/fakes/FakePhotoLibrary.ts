@@ -57,6 +57,7 @@ export class FakePhotoLibrary implements PhotoLibrary {
     this.capabilities = {
       isDeletionPermanent: this.isAndroid,
       promptsOnFavoriteWrite: this.isAndroid,
+      backgroundsAppOnPrompt: this.isAndroid,
       downloadsCloudAssets: !this.isAndroid,
       reportsLivePhotos: !this.isAndroid,
       listsAlbumsUnderLimitedAccess: this.isAndroid,

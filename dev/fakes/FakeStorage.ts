@@ -60,10 +60,6 @@ export class FakeStorage implements KeyValueStorage {
     this.entryCountBeforeCrash = entryCount;
   }
 
-  hasCrashed(): boolean {
-    return this.isCrashed;
-  }
-
   revive(): void {
     this.isCrashed = false;
     this.entryCountBeforeCrash = Infinity;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { AlbumFilter } from '../domain/deckFilter';
-import { useAlbumContents } from '../hooks/useAlbumContents';
+import { useAlbumContents } from '../hooks/useAlbum';
 import { useAppSelector } from '../hooks/useStore';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { selectAlbumCover } from '../store/albums/albumSelectors';

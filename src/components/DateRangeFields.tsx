@@ -4,15 +4,14 @@ import { View } from 'react-native';
 
 import { radius, spacing } from '../design/layout';
 import { ColorSchemeContext, createThemedStyles, useColors } from '../design/theme';
-import { toIsoDate, withRangeStart, type DateRange } from '../domain/dateRange';
+import { MIN_VALID_TIME } from '../domain/captureTime';
+import { toIsoDate, setRangeStart, type DateRange } from '../domain/dateRange';
 import { useServices } from '../hooks/useServices';
 import { useToday } from '../hooks/useToday';
 import { joinLabels } from '../i18n/labels';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
-
-const MIN_DATE = '1900-01-01';
 
 const FIELDS = [
   { bound: 'rangeStart', labelKey: 'builder.from' },
@@ -36,7 +35,7 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps): Reac
   function handleDateChange(date: Date): void {
     const isoDate = toIsoDate(date);
     onChange(
-      openBound === 'rangeStart' ? withRangeStart(range, isoDate) : { ...range, rangeEnd: isoDate },
+      openBound === 'rangeStart' ? setRangeStart(range, isoDate) : { ...range, rangeEnd: isoDate },
     );
   }
 
@@ -62,7 +61,9 @@ export function DateRangeFields({ range, onChange }: DateRangeFieldsProps): Reac
         <DatePicker
           key={openBound}
           value={parseISO(range[openBound])}
-          minimumDate={parseISO(openBound === 'rangeEnd' ? range.rangeStart : MIN_DATE)}
+          minimumDate={
+            openBound === 'rangeEnd' ? parseISO(range.rangeStart) : new Date(MIN_VALID_TIME)
+          }
           maximumDate={parseISO(today)}
           locale={formatter.language}
           colorScheme={colorScheme}

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../design/layout';
-import type { Deck } from '../domain/deck';
-import { getFilterAlbumId } from '../domain/deckFilter';
-import { useAlbumContents } from '../hooks/useAlbumContents';
+import { getDeckTotal, type Deck } from '../domain/deck';
+import { useAlbumError } from '../hooks/useAlbum';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
 import { getDeckName, joinLabels } from '../i18n/labels';
 import { useLocalization } from '../i18n/LocalizationProvider';
@@ -24,14 +23,14 @@ interface DeckRowProps {
 export function DeckRow({ deck, onShowOptions }: DeckRowProps): ReactNode {
   const { t, formatter } = useLocalization();
   const navigation = useNavigation();
-  const albumStatus = useAlbumContents(getFilterAlbumId(deck.filter))?.status ?? 'ready';
+  const albumError = useAlbumError(deck.filter);
   const cover = useFocusedSelector((state) => selectDeckCover(state, deck.filter));
   const remainingCount = useFocusedSelector((state) => selectRemainingCount(state, deck));
 
   const name = getDeckName(deck, t, formatter);
-  const total = deck.cursor + (remainingCount ?? 0);
+  const total = getDeckTotal(deck, remainingCount ?? 0);
   const isFinished = remainingCount === 0;
-  const problem = albumStatus !== 'ready' && t(`albums.${albumStatus}`);
+  const errorLabel = albumError && t(`albums.${albumError}`);
   const progress =
     remainingCount !== null &&
     (isFinished
@@ -39,10 +38,10 @@ export function DeckRow({ deck, onShowOptions }: DeckRowProps): ReactNode {
       : t('common.position', { position: deck.cursor, total }));
 
   function renderStatus(): ReactNode {
-    if (problem) {
+    if (errorLabel) {
       return (
         <AppText variant="caption" color="textMuted">
-          {problem}
+          {errorLabel}
         </AppText>
       );
     }
@@ -53,7 +52,7 @@ export function DeckRow({ deck, onShowOptions }: DeckRowProps): ReactNode {
 
   return (
     <Touchable
-      aria-label={joinLabels([name, problem, progress])}
+      aria-label={joinLabels([name, errorLabel, progress])}
       accessibilityActions={[{ name: 'longpress', label: t('savedDecks.options') }]}
       onAccessibilityAction={() => onShowOptions(deck)}
       onPress={() => navigation.navigate('Swipe', { deckId: deck.id })}

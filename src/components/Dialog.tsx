@@ -66,11 +66,13 @@ export function Dialog({
               )}
             </View>
             {children}
-            <View style={styles.stack}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} />
-              ))}
-            </View>
+            {actions.length > 0 && (
+              <View style={styles.stack}>
+                {actions.map((action) => (
+                  <Button key={action.label} {...action} />
+                ))}
+              </View>
+            )}
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

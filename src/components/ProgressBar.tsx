@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { withAlpha, type ColorName } from '../design/colors';
+import { applyAlpha, type ColorName } from '../design/colors';
 import { radius } from '../design/layout';
 import { useColor } from '../design/theme';
 
@@ -22,7 +22,7 @@ export function ProgressBar({
   const fillColor = useColor(color);
   const percent = total === 0 ? 0 : (value / total) * 100;
   return (
-    <View style={[styles.track, { height, backgroundColor: withAlpha(fillColor, 0.26) }]}>
+    <View style={[styles.track, { height, backgroundColor: applyAlpha(fillColor, 0.26) }]}>
       <View style={[styles.fill, { width: `${percent}%`, backgroundColor: fillColor }]} />
     </View>
   );

@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface RowProps extends Pick<PressableProps, 'onPress' | 'disabled' | 'role' | 'aria-checked'> {
+interface RowProps extends Pick<PressableProps, 'onPress' | 'role' | 'aria-checked'> {
   title: string;
   subtitle?: string;
   titleColor?: ColorName;

@@ -12,7 +12,7 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="section">
+      <AppText role="heading" variant="section" isConstrained>
         {title}
       </AppText>
       {trailing}

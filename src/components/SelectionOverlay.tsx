@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { fixedColors } from '../design/colors';
+import { fixedColors, applyAlpha } from '../design/colors';
 import { radius, spacing } from '../design/layout';
 import { createThemedStyles } from '../design/theme';
 import { Icon } from './Icon';
@@ -32,7 +32,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     borderWidth: 2,
     borderColor: fixedColors.white,
-    backgroundColor: 'rgba(0, 0, 0, 0.3)',
+    backgroundColor: applyAlpha(fixedColors.black, 0.3),
   },
   checkedCheckbox: { backgroundColor: fixedColors.brandEnd },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { fixedColors, withAlpha } from '../design/colors';
+import { fixedColors, applyAlpha } from '../design/colors';
 import { radius } from '../design/layout';
 import { createThemedStyles } from '../design/theme';
 import { Row } from './Row';
@@ -43,7 +43,7 @@ const useStyles = createThemedStyles((colors) => ({
     width: 50,
     padding: 2,
     borderRadius: radius.pill,
-    backgroundColor: withAlpha(colors.textMuted, 0.4),
+    backgroundColor: applyAlpha(colors.textMuted, 0.4),
   },
   activeTrack: { backgroundColor: fixedColors.brandEnd },
   thumb: { width: 26, height: 26, borderRadius: radius.pill, backgroundColor: fixedColors.white },

@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { withAlpha } from '../design/colors';
+import { applyAlpha } from '../design/colors';
 import { radius, spacing } from '../design/layout';
 import { ColorSchemeContext, createThemedStyles, useColors } from '../design/theme';
 import { MAX_FONT_SCALE, typography } from '../design/typography';
@@ -21,7 +21,7 @@ export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
         returnKeyType="done"
         keyboardAppearance={use(ColorSchemeContext)}
         placeholderTextColor={colors.textMuted}
-        selectionColor={withAlpha(colors.accent, 0.5)}
+        selectionColor={applyAlpha(colors.accent, 0.5)}
         cursorColor={colors.accent}
         selectionHandleColor={colors.accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE.default}

@@ -25,12 +25,13 @@ export function Thumbnail({
   const styles = useStyles();
   // An id rather than a flag, because list cells are reused for other assets.
   const [failedAssetId, setFailedAssetId] = useState<string | null>(null);
-  const icon = asset ? failedAssetId === asset.id && 'image-outline' : placeholderIcon;
+  const hasFailed = failedAssetId === asset?.id;
 
   return (
     <View aria-hidden style={[styles.thumbnail, style]}>
-      {icon && <Icon name={icon} color="textMuted" size={24} />}
-      {asset && !icon && (
+      {!asset && placeholderIcon && <Icon name={placeholderIcon} color="textMuted" size={24} />}
+      {hasFailed && <Icon name="image-outline" color="textMuted" size={24} />}
+      {asset && !hasFailed && (
         <AssetImage
           asset={asset}
           resolution="thumbnail"

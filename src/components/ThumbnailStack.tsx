@@ -7,8 +7,8 @@ import { shadows } from '../design/layout';
 import type { Asset } from '../domain/asset';
 import { Thumbnail } from './Thumbnail';
 
-/** In paint order. `assetIndex` 0 is the front print. */
-const PRINTS = [
+/** In paint order. `assetIndex` 0 is the front one. */
+const THUMBNAILS = [
   { assetIndex: 1, side: -1, artwork: require('../../assets/print-forest.jpg') },
   { assetIndex: 2, side: 1, artwork: require('../../assets/print-flowers.jpg') },
   { assetIndex: 0, side: 0, artwork: require('../../assets/print-sea.jpg') },
@@ -16,33 +16,38 @@ const PRINTS = [
 
 interface ThumbnailStackProps {
   width: number;
-  /** The app's own artwork stands in for missing assets. Null leaves the prints blank. */
+  /** Fewer than three repeat. With none, the app's artwork is shown; null leaves the frames blank. */
   assets?: readonly Asset[] | null;
 }
 
-/** Three fanned prints. */
+/** Three overlapping thumbnails, the outer two rotated. */
 export function ThumbnailStack({ width, assets = [] }: ThumbnailStackProps): ReactNode {
-  const printWidth = width * 0.46;
-  const printHeight = (printWidth * 4) / 3;
+  const thumbnailWidth = width * 0.46;
+  const thumbnailHeight = (thumbnailWidth * 4) / 3;
   const borderWidth = Math.max(width / 80, 2.5);
-  const borderRadius = printWidth * 0.12;
+  const borderRadius = thumbnailWidth * 0.12;
   const imageStyle = { flex: 1, borderRadius: borderRadius - borderWidth };
 
   return (
-    <View aria-hidden style={[styles.stack, { width, height: printHeight * 1.16 }]}>
-      {PRINTS.map(({ assetIndex, side, artwork }) => {
-        const asset = assets?.[assetIndex];
+    <View aria-hidden style={[styles.stack, { width, height: thumbnailHeight * 1.16 }]}>
+      {THUMBNAILS.map(({ assetIndex, side, artwork }) => {
+        const asset = assets?.[assetIndex % assets.length];
         const transform = [
           { translateX: side * width * 0.22 },
-          { translateY: Math.abs(side) * printHeight * 0.08 },
+          { translateY: Math.abs(side) * thumbnailHeight * 0.08 },
           { rotate: `${side * 11}deg` },
         ];
         return (
           <View
             key={assetIndex}
             style={[
-              styles.print,
-              { width: printWidth, height: printHeight, padding: borderWidth, borderRadius },
+              styles.frame,
+              {
+                width: thumbnailWidth,
+                height: thumbnailHeight,
+                padding: borderWidth,
+                borderRadius,
+              },
               { transform },
             ]}
           >
@@ -60,5 +65,5 @@ export function ThumbnailStack({ width, assets = [] }: ThumbnailStackProps): Rea
 
 const styles = StyleSheet.create({
   stack: { alignItems: 'center' },
-  print: { position: 'absolute', backgroundColor: fixedColors.white, boxShadow: shadows.print },
+  frame: { position: 'absolute', backgroundColor: fixedColors.white, boxShadow: shadows.print },
 });

@@ -49,7 +49,7 @@ export const fixedColors = {
 export type ColorName = keyof Colors | 'white' | 'brandStart';
 
 /** `color` is `#RRGGBB`. */
-export function withAlpha(color: string, alpha: number): string {
+export function applyAlpha(color: string, alpha: number): string {
   return (
     color +
     Math.round(alpha * 255)
@@ -59,5 +59,5 @@ export function withAlpha(color: string, alpha: number): string {
 }
 
 export function getTint(color: string): string {
-  return withAlpha(color, 0.14);
+  return applyAlpha(color, 0.14);
 }

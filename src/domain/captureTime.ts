@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Asset, AssetMetadata } from './asset';
 
-const MIN_VALID_TIME = new Date(1900, 0, 1).getTime();
+export const MIN_VALID_TIME = new Date(1900, 0, 1).getTime();
 
 function isValidTime(time: number | null, now: number): boolean {
   // Files without a date are often reported as 0, which would otherwise read as 1970.

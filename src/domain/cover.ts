@@ -1,8 +1,8 @@
 import type { Asset } from './asset';
 
-/** A fixed rule, not a ranking: screenshots and videos make poor covers. */
+/** A fixed rule, not a ranking: screenshots, videos and files without dimensions make poor covers. */
 function isCoverCandidate(asset: Asset): boolean {
-  return asset.mediaType === 'photo' && asset.subtype !== 'screenshot';
+  return asset.mediaType === 'photo' && asset.subtype !== 'screenshot' && asset.width > 0;
 }
 
 export function findCover(

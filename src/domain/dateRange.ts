@@ -73,7 +73,7 @@ export function getLastSevenDaysRange(today: IsoDate): DateRange {
 }
 
 /** Moves the end along when the new start would pass it. */
-export function withRangeStart(range: DateRange, rangeStart: IsoDate): DateRange {
+export function setRangeStart(range: DateRange, rangeStart: IsoDate): DateRange {
   return { rangeStart, rangeEnd: range.rangeEnd < rangeStart ? rangeStart : range.rangeEnd };
 }
 

@@ -72,8 +72,9 @@ export function memoizeByShard<Part, Result>(
     if (cache?.shards !== shards) {
       const previous = cache;
       const parts = shards.map((shard, shardIndex) => {
-        const cachedPart = previous?.shards[shardIndex] === shard && previous.parts[shardIndex];
-        return cachedPart || computePart(shard, shardIndex);
+        const cachedPart =
+          previous?.shards[shardIndex] === shard ? previous.parts[shardIndex] : undefined;
+        return cachedPart ?? computePart(shard, shardIndex);
       });
       cache = { shards, parts, result: combineParts(parts) };
     }

@@ -38,6 +38,11 @@ export const INITIAL_DECK_COUNTS: DeckCounts = {
   favoritedCount: 0,
 };
 
+/** The total of a position such as "12 of 340". It follows the library as that changes. */
+export function getDeckTotal({ cursor }: DeckCounts, remainingCount: number): number {
+  return cursor + remainingCount;
+}
+
 /** Counts grapheme clusters, so that the limit never splits an emoji. */
 export function truncateDeckName(name: string): string {
   return collectGraphemes(name).slice(0, MAX_DECK_NAME_LENGTH).join('');

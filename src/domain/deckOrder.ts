@@ -7,31 +7,29 @@ import type { Deck } from './deck';
 /** `index` is the asset's index in the list that was passed in. */
 type AssetPredicate = (asset: Asset, index: number) => boolean;
 
-/** Forward Fisher–Yates: each step fixes one position, so it can stop when the page is full. */
-function takeShuffled(
-  assets: readonly Asset[],
-  seed: number,
-  limit: number,
-  isEligible: AssetPredicate,
-): Asset[] {
+/** Forward Fisher–Yates. Call it for each position in turn: a call fixes that position only. */
+function createShuffleOrder(length: number, seed: number): (position: number) => number {
   const generator = xoroshiro128plus(seed);
-  // A slot holds the index that was swapped into it, plus 1. While it is 0, it holds its own index.
-  const slots = new Uint32Array(assets.length);
-  const page: Asset[] = [];
-  for (let slot = 0; slot < assets.length && page.length < limit; slot++) {
-    const swapSlot = slot + Math.floor(uniformFloat32(generator) * (assets.length - slot));
-    const index = (slots[swapSlot] || swapSlot + 1) - 1;
-    slots[swapSlot] = slots[slot] || slot + 1;
-    // Every index is below assets.length.
-    const asset = assets[index]!;
-    if (isEligible(asset, index)) page.push(asset);
-  }
-  return page;
+  // Holds each swapped-in index plus 1, so that the initial 0 can mean "still its own index".
+  const swappedIndexes = new Uint32Array(length);
+  return (position) => {
+    const swapPosition = position + Math.floor(uniformFloat32(generator) * (length - position));
+    const index = (swappedIndexes[swapPosition] || swapPosition + 1) - 1;
+    swappedIndexes[swapPosition] = swappedIndexes[position] || position + 1;
+    return index;
+  };
 }
 
-function takeInOrder(assets: readonly Asset[], limit: number, isEligible: AssetPredicate): Asset[] {
+/** `getIndex` gives the index in `assets` of each successive position of the order. */
+function takeInOrder(
+  assets: readonly Asset[],
+  limit: number,
+  isEligible: AssetPredicate,
+  getIndex: (position: number) => number,
+): Asset[] {
   const page: Asset[] = [];
-  for (let index = 0; index < assets.length && page.length < limit; index++) {
+  for (let position = 0; position < assets.length && page.length < limit; position++) {
+    const index = getIndex(position);
     const asset = assets[index];
     if (asset && isEligible(asset, index)) page.push(asset);
   }
@@ -48,13 +46,6 @@ function countDatedAssets(assets: readonly Asset[]): number {
 export function sortNewestFirst(assets: readonly Asset[]): Asset[] {
   const datedCount = countDatedAssets(assets);
   return assets.slice(0, datedCount).reverse().concat(assets.slice(datedCount));
-}
-
-function takeNewest(assets: readonly Asset[], limit: number, isEligible: AssetPredicate): Asset[] {
-  const datedCount = countDatedAssets(assets);
-  return takeInOrder(sortNewestFirst(assets), limit, (asset, sortedIndex) =>
-    isEligible(asset, sortedIndex < datedCount ? datedCount - 1 - sortedIndex : sortedIndex),
-  );
 }
 
 /** Sorts only when the candidates reach twice `limit`, so most assets cost one comparison. */
@@ -87,12 +78,16 @@ export function takeDeckPage(
 ): Asset[] {
   switch (deck.filter.type) {
     case 'shuffle':
-      return takeShuffled(assets, deck.seed, limit, isEligible);
-    case 'recent':
-      return takeNewest(assets, limit, isEligible);
+      return takeInOrder(assets, limit, isEligible, createShuffleOrder(assets.length, deck.seed));
+    case 'recent': {
+      const datedCount = countDatedAssets(assets);
+      return takeInOrder(assets, limit, isEligible, (position) =>
+        position < datedCount ? datedCount - 1 - position : position,
+      );
+    }
     case 'sizeDescending':
       return takeLargest(assets, limit, isEligible);
     default:
-      return takeInOrder(assets, limit, isEligible);
+      return takeInOrder(assets, limit, isEligible, (position) => position);
   }
 }

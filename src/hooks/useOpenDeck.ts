@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { DeckFilter } from '../domain/deckFilter';
-import { prepareShortcutDeck, prepareShuffleDeck } from '../store/decks/deckThunks';
+import {
+  prepareShortcutDeck,
+  prepareShuffleDeck,
+  repeatShuffleDeck,
+} from '../store/decks/deckThunks';
 import { useAppDispatch } from './useStore';
 
 interface DeckOpeners {
   openShuffle: () => void;
+  repeatShuffle: () => void;
   openShortcut: (filter: DeckFilter) => void;
 }
 
@@ -14,6 +19,7 @@ export function useOpenDeck(): DeckOpeners {
   const navigation = useNavigation();
   return {
     openShuffle: () => navigation.navigate('Swipe', { deckId: dispatch(prepareShuffleDeck()) }),
+    repeatShuffle: () => navigation.navigate('Swipe', { deckId: dispatch(repeatShuffleDeck()) }),
     openShortcut: (filter) =>
       navigation.navigate('Swipe', { deckId: dispatch(prepareShortcutDeck(filter)) }),
   };

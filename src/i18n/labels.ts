@@ -40,12 +40,11 @@ export function getAssetLabel(asset: Asset, t: TFunction, formatter: Formatter):
 
 type OptionalText = string | false | null | undefined;
 
-/** For visible text. */
 export function joinDetails(parts: readonly OptionalText[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** For screen readers, which pause at a comma. */
+/** Suits screen readers, which pause at a comma but may pronounce a dot. */
 export function joinLabels(parts: readonly OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }

@@ -6,6 +6,8 @@ export type PermissionStatus = 'undetermined' | 'denied' | 'blocked' | 'limited'
 export interface PhotoLibraryCapabilities {
   isDeletionPermanent: boolean;
   promptsOnFavoriteWrite: boolean;
+  /** A system prompt sends the app to the background and back. */
+  backgroundsAppOnPrompt: boolean;
   /** The system may download a cloud-only asset in order to show it. */
   downloadsCloudAssets: boolean;
   reportsLivePhotos: boolean;

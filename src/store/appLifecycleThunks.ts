@@ -23,13 +23,13 @@ export function launchApp(): AppThunk<Promise<void>> {
 
 /** Returns the unsubscribe function. */
 export function observeAppLifecycle(): AppThunk<() => void> {
-  return (dispatch, _getState, { appLifecycle, promptQueue }) => {
+  return (dispatch, _getState, { appLifecycle, photoLibrary, promptQueue }) => {
     let isBackgroundedByPrompt = false;
 
     return appLifecycle.subscribe((visibility) => {
       if (visibility === 'background') {
-        // An Android system prompt sends the app to the background and back.
-        isBackgroundedByPrompt = promptQueue.activeCount > 0;
+        isBackgroundedByPrompt =
+          photoLibrary.capabilities.backgroundsAppOnPrompt && promptQueue.activeCount > 0;
       } else if (!isBackgroundedByPrompt) {
         dispatch(appForegrounded());
         void dispatch(syncWithDevice());

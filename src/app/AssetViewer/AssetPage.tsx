@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { fitContainer, ResumableZoom, type ResumableZoomRefType } from 'react-native-zoom-toolkit';
@@ -14,14 +14,26 @@ import { useImageLoadStatus } from '../../hooks/useImageLoadStatus';
 import { getAssetLabel } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 
-/** A double tap zooms this far too. A panorama starts as a thin strip, so it needs more. */
-const MAX_SCALE = { default: 4, panorama: 10 };
-const MIN_ZOOMED_SCALE = 1.01;
 /**
- * Images decode at their view's size, so detail needs a larger view. `allowDownscaling={false}`
- * is ignored for iOS library assets, and on Android it bypasses the limit on bitmap size.
+ * A double tap zooms to `maxScale`. Images decode at their view's size, so detail comes from a view
+ * that is `detailScale` times larger: `allowDownscaling={false}` is ignored for iOS library assets,
+ * and on Android it bypasses the limit on bitmap size.
  */
-const DETAIL_SCALE = 3;
+const DEFAULT_ZOOM = { maxScale: 4, detailScale: 3.5 };
+/** A panorama starts as a thin strip. */
+const PANORAMA_ZOOM = { maxScale: 10, detailScale: 6 };
+const MIN_ZOOMED_SCALE = 1.01;
+
+function getDetailLayerStyle(detailScale: number): ViewStyle {
+  const size = `${detailScale * 100}%` as const;
+  return {
+    position: 'absolute',
+    width: size,
+    height: size,
+    transformOrigin: 'top left',
+    transform: [{ scale: 1 / detailScale }],
+  };
+}
 
 interface AssetPageProps {
   asset: Asset;
@@ -47,6 +59,7 @@ export function AssetPage({
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
   const zoomRef = useRef<ResumableZoomRefType>(null);
   const wasZoomed = useSharedValue(false);
+  const { maxScale, detailScale } = asset.subtype === 'panorama' ? PANORAMA_ZOOM : DEFAULT_ZOOM;
   const canZoom = asset.mediaType === 'photo' && status === 'loaded';
 
   useEffect(() => {
@@ -72,7 +85,7 @@ export function AssetPage({
       <ResumableZoom
         ref={zoomRef}
         extendGestures
-        maxScale={asset.subtype === 'panorama' ? MAX_SCALE.panorama : MAX_SCALE.default}
+        maxScale={maxScale}
         panEnabled={isZoomed}
         pinchEnabled={canZoom}
         tapsEnabled={canZoom}
@@ -99,7 +112,7 @@ export function AssetPage({
           />
           {/* The larger bitmap takes tens of megabytes, so it exists only while zoomed. */}
           {isZoomed && (
-            <View style={styles.detailLayer}>
+            <View style={getDetailLayerStyle(detailScale)}>
               <AssetImage asset={asset} resolution="screen" contentFit="contain" />
             </View>
           )}
@@ -117,12 +130,5 @@ export function AssetPage({
 }
 
 const styles = StyleSheet.create({
-  detailLayer: {
-    position: 'absolute',
-    width: `${DETAIL_SCALE * 100}%`,
-    height: `${DETAIL_SCALE * 100}%`,
-    transformOrigin: 'top left',
-    transform: [{ scale: 1 / DETAIL_SCALE }],
-  },
   failed: { opacity: 0 },
 });

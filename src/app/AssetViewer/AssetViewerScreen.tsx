@@ -15,7 +15,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { ScreenProps, ViewerSource } from '../../navigation/routes';
 import { selectPendingAssets } from '../../store/decisions/decisionSelectors';
 import { selectNewestFavoriteAssets } from '../../store/favorites/favoriteSelectors';
-import { selectDayAssets } from '../../store/library/librarySelectors';
+import { selectDayAssets } from '../../store/library/daySelectors';
 import { selectQueuedCards } from '../../store/swipeSession/swipeSessionSelectors';
 import type { RootState } from '../../store/types';
 import { AssetPager } from './AssetPager';

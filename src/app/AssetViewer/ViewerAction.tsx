@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
 import type { Asset } from '../../domain/asset';
@@ -7,6 +7,10 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { ViewerSource } from '../../navigation/routes';
 import { rescueAssets } from '../../store/decisions/decisionThunks';
 import { unfavoriteAsset } from '../../store/favorites/favoriteThunks';
+import type { AppThunk } from '../../store/types';
+
+/** The next asset moves under the same button, where a double tap would act on it unseen. */
+const DOUBLE_TAP_WINDOW_MS = 400;
 
 interface ViewerActionProps {
   source: ViewerSource;
@@ -17,6 +21,14 @@ interface ViewerActionProps {
 export function ViewerAction({ source, asset }: ViewerActionProps): ReactNode {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
+  const lastPressTime = useRef(-Infinity);
+
+  function handlePress(action: AppThunk): void {
+    const now = performance.now();
+    if (now - lastPressTime.current < DOUBLE_TAP_WINDOW_MS) return;
+    lastPressTime.current = now;
+    dispatch(action);
+  }
 
   if (source.type === 'pending') {
     return (
@@ -24,7 +36,7 @@ export function ViewerAction({ source, asset }: ViewerActionProps): ReactNode {
         variant="keep"
         icon="checkmark"
         label={t('review.rescue')}
-        onPress={() => dispatch(rescueAssets([asset.id]))}
+        onPress={() => handlePress(rescueAssets([asset.id]))}
       />
     );
   }
@@ -34,7 +46,7 @@ export function ViewerAction({ source, asset }: ViewerActionProps): ReactNode {
         variant="secondary"
         icon="star-outline"
         label={t('swipe.down')}
-        onPress={() => dispatch(unfavoriteAsset(asset))}
+        onPress={() => handlePress(unfavoriteAsset(asset))}
       />
     );
   }

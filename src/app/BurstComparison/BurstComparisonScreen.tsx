@@ -56,7 +56,7 @@ export function BurstComparisonScreen({
           </AppText>
         }
         renderAsset={(asset) => (
-          <>
+          <View>
             <AssetTile
               asset={asset}
               isUncropped
@@ -75,7 +75,7 @@ export function BurstComparisonScreen({
                 }
               />
             </View>
-          </>
+          </View>
         )}
       />
       <BottomBar>

@@ -9,6 +9,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
 import type { DeckQuery } from '../../domain/deck';
+import { useAlbumError } from '../../hooks/useAlbum';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -20,6 +21,13 @@ function MatchPreview({ query }: { query: DeckQuery }): ReactNode {
   const hasLargeText = useHasLargeText();
   const summary = useAppSelector((state) => selectRemainingSummary(state, query));
   const cards = useAppSelector((state) => selectPreviewCards(state, query));
+  const albumError = useAlbumError(query.filter);
+  if (albumError)
+    return (
+      <AppText variant="detailStrong" isConstrained>
+        {t(`albums.${albumError}`)}
+      </AppText>
+    );
   if (!summary) return <Skeleton style={styles.skeleton} />;
 
   const { count, estimatedBytes } = summary;

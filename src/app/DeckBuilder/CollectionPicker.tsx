@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AlbumList } from '../../components/AlbumList';
 import { LabeledSection } from '../../components/LabeledSection';
+import { LibraryBanners } from '../../components/LibraryBanners';
 import { radius, spacing } from '../../design/layout';
 import type { AlbumFilter, Category, CategoryFilter } from '../../domain/deckFilter';
 import { useCapabilities } from '../../hooks/useServices';
@@ -59,21 +60,24 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
       onSelect={onSelect}
       bottomPadding={spacing.medium}
       header={
-        <View style={styles.header}>
-          {header}
-          <LabeledSection label={t('builder.categories')}>
-            <View style={styles.chips}>
-              {filters.map((filter) => (
-                <CategoryChip
-                  key={filter.category}
-                  filter={filter}
-                  onPress={() => onSelect(filter)}
-                />
-              ))}
-            </View>
-          </LabeledSection>
-          <LabeledSection label={t('albums.title')} />
-        </View>
+        <>
+          <LibraryBanners />
+          <View style={styles.header}>
+            {header}
+            <LabeledSection label={t('builder.categories')}>
+              <View style={styles.chips}>
+                {filters.map((filter) => (
+                  <CategoryChip
+                    key={filter.category}
+                    filter={filter}
+                    onPress={() => onSelect(filter)}
+                  />
+                ))}
+              </View>
+            </LabeledSection>
+            <LabeledSection label={t('albums.title')} />
+          </View>
+        </>
       }
     />
   );

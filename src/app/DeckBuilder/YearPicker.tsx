@@ -7,7 +7,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { selectAssetCountsByYear } from '../../store/decks/shortcutSelectors';
+import { selectAssetCountsByYear } from '../../store/decks/overviewSelectors';
 import { selectOldestYear } from '../../store/library/librarySelectors';
 import { Chip } from './Chip';
 

@@ -10,9 +10,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../design/layout';
-import { getFilterAlbumId } from '../../domain/deckFilter';
 import { getExclusionKey, type ExclusionFilter } from '../../domain/exclusionFilter';
-import { useAlbumContents } from '../../hooks/useAlbumContents';
+import { useAlbumError } from '../../hooks/useAlbum';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getFilterName } from '../../i18n/labels';
@@ -26,14 +25,14 @@ import { RangeExclusionForm } from './RangeExclusionForm';
 function ExclusionRow({ filter }: { filter: ExclusionFilter }): ReactNode {
   const { t, formatter } = useLocalization();
   const dispatch = useAppDispatch();
-  const albumStatus = useAlbumContents(getFilterAlbumId(filter))?.status ?? 'ready';
+  const albumError = useAlbumError(filter);
   return (
     <Row
       leading={
         <IconTile icon={filter.type === 'album' ? 'albums' : 'calendar'} color="textMuted" />
       }
       title={getFilterName(filter, t, formatter)}
-      subtitle={albumStatus === 'ready' ? t(`builder.${filter.type}`) : t(`albums.${albumStatus}`)}
+      subtitle={albumError ? t(`albums.${albumError}`) : t(`builder.${filter.type}`)}
       actionLabel={t('exclusions.remove')}
       onPress={() => dispatch(exclusionFilterRemoved(filter))}
     />

@@ -13,7 +13,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useOpenDeck } from '../../hooks/useOpenDeck';
 import { joinDetails, joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { selectAnniversary } from '../../store/decks/shortcutSelectors';
+import { selectAnniversary } from '../../store/decks/overviewSelectors';
 
 const COVER_HEIGHT = 116;
 

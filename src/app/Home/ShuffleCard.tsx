@@ -15,7 +15,7 @@ import { useOpenDeck } from '../../hooks/useOpenDeck';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectShuffleRemainingCount } from '../../store/decks/deckSelectors';
-import { selectShuffleCovers } from '../../store/decks/shortcutSelectors';
+import { selectShuffleCovers } from '../../store/decks/overviewSelectors';
 
 /** The rest of the window's width goes to the thumbnails. */
 const TEXT_AND_MARGINS_WIDTH = 216;
@@ -23,7 +23,7 @@ const MAX_STACK_WIDTH = 180;
 
 export function ShuffleCard(): ReactNode {
   const { t } = useLocalization();
-  const { openShuffle } = useOpenDeck();
+  const { openShuffle, repeatShuffle } = useOpenDeck();
   const { width } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
   const covers = useFocusedSelector(selectShuffleCovers);
@@ -39,7 +39,7 @@ export function ShuffleCard(): ReactNode {
   return (
     <Touchable
       aria-label={joinLabels([t('deckName.shuffle'), status, actionLabel])}
-      onPress={openShuffle}
+      onPress={isFinished ? repeatShuffle : openShuffle}
       style={styles.card}
     >
       <BrandGradient />

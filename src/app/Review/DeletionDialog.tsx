@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import type { ButtonProps } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { Dialog, type DialogProps } from '../../components/Dialog';
 import { IconTile } from '../../components/IconTile';
 import { spacing } from '../../design/layout';
+import { useColors } from '../../design/theme';
 import { useCapabilities } from '../../hooks/useServices';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { DeletionResult } from '../../store/deletion/deletePendingAssets';
@@ -13,85 +14,88 @@ import type { DeletionPlan } from '../../store/deletion/planDeletion';
 import { SizeEstimate } from './SizeEstimate';
 import type { Deletion } from './useDeletion';
 
-function WarningDialog({ plan, deletion }: { plan: DeletionPlan; deletion: Deletion }): ReactNode {
+/**
+ * Blocks the app from the tap until the result, so that nothing is rescued or opened meanwhile. Its
+ * steps share one modal, because iOS cannot present a modal while another is closing.
+ */
+export function DeletionDialog({ progress, deleteAssets, closeDialog }: Deletion): ReactNode {
   const { t } = useLocalization();
-  const { assetIds, unflaggedAssetIds, favoriteCount, keptBeforeCount } = plan;
-  const sentences = [
-    favoriteCount > 0 && t('review.flaggedFavorites', { count: favoriteCount }),
-    keptBeforeCount > 0 && t('review.flaggedKept', { count: keptBeforeCount }),
-  ];
-  const leaveOutAction: ButtonProps = {
-    label: t('review.leaveOut', { total: unflaggedAssetIds.length }),
-    onPress: () => deletion.confirm(unflaggedAssetIds),
-  };
+  const { accent } = useColors();
+  const { isDeletionPermanent } = useCapabilities();
 
-  return (
-    <Dialog
-      artwork={<IconTile icon="star" color="favorite" size={56} />}
-      title={t('review.flaggedTitle')}
-      message={sentences.filter(Boolean).join(' ')}
-      onClose={deletion.dismiss}
-      actions={[
+  function getWarningProps(plan: DeletionPlan): DialogProps {
+    const { assetIds, unflaggedAssetIds, favoriteCount, keptBeforeCount } = plan;
+    const sentences = [
+      favoriteCount > 0 && t('review.flaggedFavorites', { count: favoriteCount }),
+      keptBeforeCount > 0 && t('review.flaggedKept', { count: keptBeforeCount }),
+    ];
+    const leaveOutAction: ButtonProps = {
+      label: t('review.leaveOut', { total: unflaggedAssetIds.length }),
+      onPress: () => deleteAssets(unflaggedAssetIds),
+    };
+    return {
+      artwork: <IconTile icon="star" color="favorite" size={56} />,
+      title: t('review.flaggedTitle'),
+      message: sentences.filter(Boolean).join(' '),
+      actions: [
         ...(unflaggedAssetIds.length > 0 ? [leaveOutAction] : []),
         {
           label: t('review.deleteAnyway', { total: assetIds.length }),
           variant: 'destructive',
-          onPress: () => deletion.confirm(assetIds),
+          onPress: () => deleteAssets(assetIds, { includesFlagged: true }),
         },
-        { label: t('common.cancel'), variant: 'secondary', onPress: deletion.dismiss },
-      ]}
-    />
-  );
-}
+        { label: t('common.cancel'), variant: 'secondary', onPress: closeDialog },
+      ],
+      onClose: closeDialog,
+    };
+  }
 
-function ResultDialog({
-  result,
-  onClose,
-}: {
-  result: DeletionResult;
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useLocalization();
-  const { isDeletionPermanent } = useCapabilities();
-  const { deleted, hasFailed } = result;
-  const hasDeleted = deleted.count > 0;
-  const sentences = [
-    hasDeleted &&
-      t(isDeletionPermanent ? 'review.deletedPermanently' : 'review.deletedRecoverably'),
-    hasFailed && hasDeleted && `${t('review.failedTitle')}.`,
-    hasFailed && t('review.failedText'),
-  ];
+  function getResultProps({ deleted, hasFailed }: DeletionResult): DialogProps {
+    const hasDeleted = deleted.count > 0;
+    const sentences = [
+      hasDeleted &&
+        t(isDeletionPermanent ? 'review.deletedPermanently' : 'review.deletedRecoverably'),
+      hasFailed && hasDeleted && `${t('review.failedTitle')}.`,
+      hasFailed && t('review.failedText'),
+    ];
+    return {
+      artwork: hasFailed ? (
+        <IconTile icon="alert-circle" color="letGo" size={56} />
+      ) : (
+        <IconTile icon="checkmark" color="keep" size={56} />
+      ),
+      title: hasDeleted
+        ? t('review.deletedTitle', { count: deleted.count })
+        : t('review.failedTitle'),
+      children: (
+        <View style={styles.summary}>
+          {hasDeleted && <SizeEstimate bytes={deleted.estimatedBytes} />}
+          <AppText variant="detail" color="textMuted" isCentered>
+            {sentences.filter(Boolean).join(' ')}
+          </AppText>
+        </View>
+      ),
+      actions: [{ label: t('common.done'), onPress: closeDialog }],
+      onClose: closeDialog,
+    };
+  }
 
+  if (progress === null) return null;
+  if (progress === 'running') {
+    return (
+      <Dialog
+        artwork={<ActivityIndicator aria-hidden size="large" color={accent} />}
+        title={t('review.deleting')}
+        actions={[]}
+        onClose={() => undefined}
+      />
+    );
+  }
   return (
     <Dialog
-      artwork={
-        <IconTile
-          icon={hasFailed ? 'alert-circle' : 'checkmark'}
-          color={hasFailed ? 'letGo' : 'keep'}
-          size={56}
-        />
-      }
-      title={
-        hasDeleted ? t('review.deletedTitle', { count: deleted.count }) : t('review.failedTitle')
-      }
-      actions={[{ label: t('common.done'), onPress: onClose }]}
-      onClose={onClose}
-    >
-      <View style={styles.summary}>
-        {hasDeleted && <SizeEstimate bytes={deleted.estimatedBytes} />}
-        <AppText variant="detail" color="textMuted" isCentered>
-          {sentences.filter(Boolean).join(' ')}
-        </AppText>
-      </View>
-    </Dialog>
+      {...(progress.flaggedPlan ? getWarningProps(progress.flaggedPlan) : getResultProps(progress))}
+    />
   );
-}
-
-export function DeletionDialog({ deletion }: { deletion: Deletion }): ReactNode {
-  const { step } = deletion;
-  if (!step) return null;
-  if (step.type === 'warning') return <WarningDialog plan={step.plan} deletion={deletion} />;
-  return <ResultDialog result={step.result} onClose={deletion.dismiss} />;
 }
 
 const styles = StyleSheet.create({

@@ -58,7 +58,7 @@ export function ReviewScreen(): ReactNode {
         <LibraryBanners />
         <ReviewSummary
           isSelecting={selection.isActive}
-          onDeleteAll={() => deletion.request(assets.map((asset) => asset.id))}
+          onDeleteAll={() => deletion.deleteAssets(assets.map((asset) => asset.id))}
         />
       </>
     );
@@ -103,11 +103,11 @@ export function ReviewScreen(): ReactNode {
       {selection.isActive && (
         <SelectionBar
           selectedCount={selection.assetIds.length}
-          onDelete={() => deletion.request(selection.assetIds)}
+          onDelete={() => deletion.deleteAssets(selection.assetIds)}
           onRescue={rescueSelection}
         />
       )}
-      <DeletionDialog deletion={deletion} />
+      <DeletionDialog {...deletion} />
     </Screen>
   );
 }

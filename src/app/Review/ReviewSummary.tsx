@@ -7,11 +7,9 @@ import { radius, spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useCapabilities } from '../../hooks/useServices';
-import { useAppSelector } from '../../hooks/useStore';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectPendingSummary } from '../../store/decisions/decisionSelectors';
-import { selectIsDeleting } from '../../store/deletion/deletionSlice';
 import { SizeEstimate } from './SizeEstimate';
 
 interface ReviewSummaryProps {
@@ -24,7 +22,6 @@ export function ReviewSummary({ isSelecting, onDeleteAll }: ReviewSummaryProps):
   const { t } = useLocalization();
   const { isDeletionPermanent } = useCapabilities();
   const { photoCount, videoCount, estimatedBytes } = useFocusedSelector(selectPendingSummary);
-  const isDeleting = useAppSelector(selectIsDeleting);
 
   return (
     <View style={styles.card}>
@@ -42,8 +39,8 @@ export function ReviewSummary({ isSelecting, onDeleteAll }: ReviewSummaryProps):
           variant="destructive"
           isCompact
           icon="trash"
-          label={isDeleting ? t('review.deleting') : t('review.deleteAll')}
-          disabled={isDeleting || isSelecting}
+          label={t('review.deleteAll')}
+          disabled={isSelecting}
           onPress={onDeleteAll}
           style={styles.deleteButton}
         />

@@ -4,9 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { spacing } from '../../design/layout';
-import { useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { selectIsDeleting } from '../../store/deletion/deletionSlice';
 
 interface SelectionBarProps {
   selectedCount: number;
@@ -16,17 +14,14 @@ interface SelectionBarProps {
 
 export function SelectionBar({ selectedCount, onDelete, onRescue }: SelectionBarProps): ReactNode {
   const { t } = useLocalization();
-  const isDeleting = useAppSelector(selectIsDeleting);
-  const disabled = selectedCount === 0 || isDeleting;
+  const disabled = selectedCount === 0;
   return (
     <BottomBar>
       <View style={styles.buttons}>
         <Button
           variant="destructiveOutline"
           icon="trash"
-          label={
-            isDeleting ? t('review.deleting') : t('review.deleteCount', { total: selectedCount })
-          }
+          label={t('review.deleteCount', { total: selectedCount })}
           disabled={disabled}
           onPress={onDelete}
           style={styles.button}

@@ -1,37 +1,37 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '../../hooks/useStore';
-import { deletePendingAssets, type DeletionResult } from '../../store/deletion/deletePendingAssets';
-import { planDeletion, type DeletionPlan } from '../../store/deletion/planDeletion';
-
-export type DeletionStep =
-  { type: 'warning'; plan: DeletionPlan } | { type: 'result'; result: DeletionResult };
+import { useAppDispatch, useAppStore } from '../../hooks/useStore';
+import {
+  deletePendingAssets,
+  type DeletionOptions,
+  type DeletionResult,
+} from '../../store/deletion/deletePendingAssets';
+import { selectIsDeleting } from '../../store/deletion/deletionSlice';
 
 export interface Deletion {
-  /** The dialog to show, if any. */
-  step: DeletionStep | null;
-  /** Warns first if the assets include favourites or photos kept before. */
-  request: (assetIds: readonly string[]) => void;
-  confirm: (assetIds: readonly string[]) => Promise<void>;
-  dismiss: () => void;
+  /** What the dialog shows, or null while it is closed. */
+  progress: 'running' | DeletionResult | null;
+  deleteAssets: (assetIds: readonly string[], options?: DeletionOptions) => void;
+  closeDialog: () => void;
 }
 
 export function useDeletion(onDeleted: () => void): Deletion {
   const dispatch = useAppDispatch();
-  const [step, setStep] = useState<DeletionStep | null>(null);
+  const store = useAppStore();
+  const [progress, setProgress] = useState<Deletion['progress']>(null);
 
-  async function confirm(assetIds: readonly string[]): Promise<void> {
-    setStep(null);
-    const result = await dispatch(deletePendingAssets(assetIds));
+  function showResult(result: DeletionResult): void {
     if (result.deleted.count > 0) onDeleted();
-    if (result.deleted.count > 0 || result.hasFailed) setStep({ type: 'result', result });
+    const isCancelled = result.deleted.count === 0 && !result.hasFailed && !result.flaggedPlan;
+    setProgress(isCancelled ? null : result);
   }
 
-  function request(assetIds: readonly string[]): void {
-    const plan = dispatch(planDeletion(assetIds));
-    if (plan.unflaggedAssetIds.length < plan.assetIds.length) setStep({ type: 'warning', plan });
-    else void confirm(plan.assetIds);
+  function deleteAssets(assetIds: readonly string[], options?: DeletionOptions): void {
+    // The empty result of a second tap would close the running deletion's dialog.
+    if (selectIsDeleting(store.getState())) return;
+    setProgress('running');
+    void dispatch(deletePendingAssets(assetIds, options)).then(showResult);
   }
 
-  return { step, request, confirm, dismiss: () => setStep(null) };
+  return { progress, deleteAssets, closeDialog: () => setProgress(null) };
 }

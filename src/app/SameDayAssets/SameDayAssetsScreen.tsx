@@ -17,7 +17,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectDayGroups } from '../../store/library/librarySelectors';
+import { selectDayGroups } from '../../store/library/daySelectors';
 
 interface GroupHeaderProps {
   group: AssetGroup;

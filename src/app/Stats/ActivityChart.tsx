@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { SectionHeader } from '../../components/SectionHeader';
-import { withAlpha } from '../../design/colors';
+import { applyAlpha } from '../../design/colors';
 import { radius, spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
 import type { DailyActivity } from '../../domain/stats';
@@ -33,7 +33,17 @@ export function ActivityChart({ days }: { days: readonly DailyActivity[] }): Rea
           </AppText>
         }
       />
-      <View accessible role="img" aria-label={description} style={styles.bars}>
+      {totalCount === 0 && (
+        <AppText variant="detail" color="textMuted">
+          {t('stats.noActivity')}
+        </AppText>
+      )}
+      <View
+        accessible
+        role="img"
+        aria-label={description}
+        style={[styles.bars, totalCount === 0 && styles.emptyBars]}
+      >
         {days.map(({ date, swipeCount }, index) => (
           <View
             key={date}
@@ -67,7 +77,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 6, height: 110 },
-  bar: { flex: 1, minHeight: 4, borderRadius: 5, backgroundColor: withAlpha(colors.accent, 0.62) },
+  emptyBars: { height: spacing.large },
+  bar: { flex: 1, minHeight: 4, borderRadius: 5, backgroundColor: applyAlpha(colors.accent, 0.62) },
   todayBar: { backgroundColor: colors.accent },
   emptyBar: { backgroundColor: colors.border },
   axis: { flexDirection: 'row', justifyContent: 'space-between' },

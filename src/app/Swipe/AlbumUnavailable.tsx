@@ -5,15 +5,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { ReadErrorState } from '../../components/ReadErrorState';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import type { AlbumStatus } from '../../store/albums/albumsSlice';
+import type { AlbumError } from '../../store/albums/albumsSlice';
 import { openSystemSettings } from '../../store/library/permissionThunks';
 
-export function AlbumUnavailable({ status }: { status: Exclude<AlbumStatus, 'ready'> }): ReactNode {
+export function AlbumUnavailable({ error }: { error: AlbumError }): ReactNode {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
 
-  switch (status) {
+  switch (error) {
     case 'failed':
       return <ReadErrorState />;
     case 'missing':

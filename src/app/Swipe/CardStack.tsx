@@ -29,7 +29,7 @@ export function CardStack({ session, showsSize }: CardStackProps): ReactNode {
   const cards: [CardPosition, Asset | undefined][] = [
     ['next', nextAsset],
     ['top', topAsset],
-    ['departed', session?.undoSlot?.asset],
+    ['swiped', session?.undoSlot?.asset],
   ];
 
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
-import { withAlpha } from '../../design/colors';
+import { applyAlpha } from '../../design/colors';
 import { radius, spacing } from '../../design/layout';
 import { useColor } from '../../design/theme';
 import {
@@ -52,7 +52,7 @@ export function DirectionOverlay({
         StyleSheet.absoluteFill,
         styles.overlay,
         LABEL_ALIGNMENTS[direction],
-        { backgroundColor: withAlpha(color, 0.2) },
+        { backgroundColor: applyAlpha(color, 0.2) },
         fadeStyle,
       ]}
     >

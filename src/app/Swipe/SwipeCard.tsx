@@ -18,7 +18,7 @@ import { useImageLoadStatus } from '../../hooks/useImageLoadStatus';
 import { useAppDispatch } from '../../hooks/useStore';
 import { swipeCard } from '../../store/swipeSession/swipeThunks';
 import { CardCaption } from './CardCaption';
-import { CardFace } from './CardFace';
+import { CardContent } from './CardContent';
 import { DirectionOverlay } from './DirectionOverlay';
 import { ACTIONS_BY_DIRECTION } from './swipeActions';
 import { useCardMotion, type CardPosition, type DragFeedback } from './useCardMotion';
@@ -88,7 +88,7 @@ export function SwipeCard(props: SwipeCardProps): ReactNode {
         aria-hidden={!isTop}
         style={[StyleSheet.absoluteFill, styles.card, !isTop && styles.inactive, motionStyle]}
       >
-        <CardFace
+        <CardContent
           asset={asset}
           position={position}
           imageLoad={imageLoad}

@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
-import { withAlpha } from '../../design/colors';
+import { applyAlpha } from '../../design/colors';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../../design/layout';
 import { useColor, useColors } from '../../design/theme';
 import type { SwipeDirection } from '../../domain/swipe';
@@ -59,7 +59,7 @@ function DirectionCircle({ direction, dragFeedback }: DirectionCircleProps): Rea
     <View
       style={[
         styles.circle,
-        { width: size, height: size, backgroundColor: withAlpha(color, 0.16) },
+        { width: size, height: size, backgroundColor: applyAlpha(color, 0.16) },
       ]}
     >
       <DirectionIcon direction={direction} color={action} size={size * 0.46} />
@@ -103,7 +103,7 @@ export function SwipeControls({
   return (
     // A card that is dragged down fades out behind the labels.
     <LinearGradient
-      colors={[withAlpha(colors.background, 0), colors.background]}
+      colors={[applyAlpha(colors.background, 0), colors.background]}
       locations={[0, 0.45]}
       style={[styles.controls, { paddingBottom }]}
     >

@@ -6,7 +6,7 @@ import { PhotoScreenHeader } from '../../components/PhotoScreenHeader';
 import { Touchable } from '../../components/Touchable';
 import { radius, spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
-import type { Deck } from '../../domain/deck';
+import { getDeckTotal, type Deck } from '../../domain/deck';
 import { useAppSelector } from '../../hooks/useStore';
 import { getDeckName } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -23,7 +23,7 @@ export function SwipeHeader({ deck, onOpenReview }: SwipeHeaderProps): ReactNode
   const { t, formatter } = useLocalization();
   const remainingCount = useAppSelector((state) => selectRemainingCount(state, deck));
   const pendingCount = useAppSelector(selectPendingCount) ?? 0;
-  const total = deck.cursor + (remainingCount ?? 0);
+  const total = getDeckTotal(deck, remainingCount ?? 0);
 
   return (
     <PhotoScreenHeader

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DarkScreen } from '../../components/DarkScreen';
 import { ReadErrorState } from '../../components/ReadErrorState';
-import { getFilterAlbumId } from '../../domain/deckFilter';
-import { useAlbumContents } from '../../hooks/useAlbumContents';
+import { useAlbumError } from '../../hooks/useAlbum';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectDeck } from '../../store/decks/deckSelectors';
@@ -23,7 +22,7 @@ export function SwipeScreen({ route, navigation }: ScreenProps<'Swipe'>): ReactN
   const dispatch = useAppDispatch();
   const deck = useAppSelector((state) => selectDeck(state, deckId));
   const session = useAppSelector((state) => selectSwipeSession(state, deckId));
-  const albumStatus = useAlbumContents(deck && getFilterAlbumId(deck.filter))?.status ?? 'ready';
+  const albumError = useAlbumError(deck?.filter);
   const hasFirstReadFailed = useAppSelector(selectHasFirstReadFailed);
 
   useEffect(() => dispatch(openSwipeSession(deckId)), [deckId, dispatch]);
@@ -37,7 +36,7 @@ export function SwipeScreen({ route, navigation }: ScreenProps<'Swipe'>): ReactN
 
   function renderBody(showsSize: boolean): ReactNode {
     if (hasFirstReadFailed) return <ReadErrorState />;
-    if (albumStatus !== 'ready' && !hasCards) return <AlbumUnavailable status={albumStatus} />;
+    if (albumError && !hasCards) return <AlbumUnavailable error={albumError} />;
     return <CardStack session={session} showsSize={showsSize} />;
   }
 

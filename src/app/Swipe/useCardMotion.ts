@@ -30,8 +30,8 @@ const RETURN_SPRING = { mass: 1, stiffness: 260, damping: 26 };
 const EXIT_WIDTH_RATIO = 1.5;
 const REJECTION_OFFSET = -24;
 
-/** `departed` is the last swiped card. It waits off screen, so that undo can fly it back. */
-export type CardPosition = 'departed' | 'top' | 'next';
+/** `swiped` is the last swiped card. It waits off screen, so that undo can fly it back. */
+export type CardPosition = 'swiped' | 'top' | 'next';
 
 export interface DragFeedback {
   direction: SwipeDirection;
@@ -56,6 +56,12 @@ interface CardMotion {
   commitSwipe: (direction: SwipeDirection) => void;
 }
 
+function springToRest(offsetX: SharedValue<number>, offsetY: SharedValue<number>): void {
+  'worklet';
+  offsetX.set(withSpring(0, RETURN_SPRING));
+  offsetY.set(withSpring(0, RETURN_SPRING));
+}
+
 /** Moves one card on the UI thread. React hears of a drag only when it becomes a swipe. */
 export function useCardMotion(options: CardMotionOptions): CardMotion {
   const { position, cardSize, canLetGo, dragFeedback, onSwipe } = options;
@@ -63,37 +69,30 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
   const playHaptic = useHaptics();
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
-  const isDeparting = useSharedValue(false);
+  const isExiting = useSharedValue(false);
   const offset = useDerivedValue(() => ({
     translationX: offsetX.get(),
     translationY: offsetY.get(),
   }));
 
-  // Undo makes a departed card the top card again.
+  // Undo makes a swiped card the top card again.
   useEffect(() => {
-    if (position !== 'top' || !isDeparting.get()) return;
-    isDeparting.set(false);
-    offsetX.set(withSpring(0, RETURN_SPRING));
-    offsetY.set(withSpring(0, RETURN_SPRING));
-  }, [position, isDeparting, offsetX, offsetY]);
-
-  function springBack(): void {
-    'worklet';
-    offsetX.set(withSpring(0, RETURN_SPRING));
-    offsetY.set(withSpring(0, RETURN_SPRING));
-  }
+    if (position !== 'top' || !isExiting.get()) return;
+    isExiting.set(false);
+    springToRest(offsetX, offsetY);
+  }, [position, isExiting, offsetX, offsetY]);
 
   function commitSwipe(direction: SwipeDirection): void {
     'worklet';
-    if (isDeparting.get()) return;
+    if (isExiting.get()) return;
     if (direction === 'left' && !canLetGo) {
-      // The nudge answers a button press, which has not moved the card.
-      const nudge = withTiming(Math.min(offsetX.get(), REJECTION_OFFSET), { duration: 80 });
-      offsetX.set(withSequence(nudge, withSpring(0, RETURN_SPRING)));
+      // A button press has not moved the card, so it needs a movement to spring back from.
+      const rejection = withTiming(Math.min(offsetX.get(), REJECTION_OFFSET), { duration: 80 });
+      offsetX.set(withSequence(rejection, withSpring(0, RETURN_SPRING)));
       offsetY.set(withSpring(0, RETURN_SPRING));
       return;
     }
-    isDeparting.set(true);
+    isExiting.set(true);
     const { x, y } = getDirectionVector(direction);
     offsetX.set(withTiming(offsetX.get() + x * windowWidth * EXIT_WIDTH_RATIO, EXIT_TIMING));
     offsetY.set(withTiming(offsetY.get() + y * windowHeight, EXIT_TIMING));
@@ -105,7 +104,7 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
     enabled: position === 'top',
     onUpdate: (drag) => {
       'worklet';
-      if (isDeparting.get()) return;
+      if (isExiting.get()) return;
       offsetX.set(drag.translationX);
       offsetY.set(drag.translationY);
       const progress = getDragProgress(drag, cardSize);
@@ -117,7 +116,7 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
       dragFeedback.set(NO_DRAG_FEEDBACK);
       const direction = resolveSwipeDirection(release, cardSize);
       if (direction) commitSwipe(direction);
-      else if (!isDeparting.get()) springBack();
+      else if (!isExiting.get()) springToRest(offsetX, offsetY);
     },
   });
 

@@ -7,7 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
-import { colorsByScheme } from '../../design/colors';
+import { colorsByScheme, fixedColors, applyAlpha } from '../../design/colors';
 import { radius, spacing } from '../../design/layout';
 import { ColorSchemeContext, createThemedStyles } from '../../design/theme';
 import { getMonthRange } from '../../domain/dateRange';
@@ -17,7 +17,11 @@ import { useOpenDeck } from '../../hooks/useOpenDeck';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 
-const SCRIM_COLORS = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.66)', 'rgba(0, 0, 0, 0.82)'] as const;
+const SCRIM_COLORS = [
+  applyAlpha(fixedColors.black, 0),
+  applyAlpha(fixedColors.black, 0.66),
+  applyAlpha(fixedColors.black, 0.82),
+] as const;
 
 interface MonthTileProps {
   year: number;

@@ -17,7 +17,7 @@ import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectTimeline } from '../../store/decks/shortcutSelectors';
+import { selectTimeline } from '../../store/decks/overviewSelectors';
 import { MonthTile } from './MonthTile';
 
 function YearSection({ timelineYear }: { timelineYear: TimelineYear }): ReactNode {
@@ -56,12 +56,15 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
     if (!years) return <IndexPlaceholder />;
     if (years.length === 0) {
       return (
-        <EmptyState
-          icon="calendar"
-          title={t('timeline.emptyTitle')}
-          message={t('timeline.emptyText')}
-          action={{ label: t('finished.backHome'), onPress: () => navigation.goBack() }}
-        />
+        <>
+          <LibraryBanners />
+          <EmptyState
+            icon="calendar"
+            title={t('timeline.emptyTitle')}
+            message={t('timeline.emptyText')}
+            action={{ label: t('finished.backHome'), onPress: () => navigation.goBack() }}
+          />
+        </>
       );
     }
     return (

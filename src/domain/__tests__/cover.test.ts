@@ -11,6 +11,12 @@ describe('findCover', () => {
     expect(findCover([screenshot, video, ...photos])?.id).toBe('a');
   });
 
+  it('passes over a file without dimensions, which is likely unreadable', () => {
+    const unreadable = createIndexedAsset({ id: 'unreadable', width: 0, height: 0 });
+
+    expect(findCover([unreadable, ...photos])?.id).toBe('a');
+  });
+
   it('falls back to the first asset when there is no photo', () => {
     expect(findCover([screenshot, video])).toBe(screenshot);
   });

@@ -11,7 +11,7 @@ import {
   getYearRange,
   toIsoDate,
   toTimeInterval,
-  withRangeStart,
+  setRangeStart,
 } from '../dateRange';
 
 describe.each(TIME_ZONES)('in %s', (timeZone) => {
@@ -100,13 +100,13 @@ it('spans a year from 1 January to 31 December', () => {
   expect(getYearRange(2019)).toEqual({ rangeStart: '2019-01-01', rangeEnd: '2019-12-31' });
 });
 
-describe('withRangeStart', () => {
+describe('setRangeStart', () => {
   it('keeps an end that follows the new start', () => {
-    expect(withRangeStart(getYearRange(2019), '2019-06-01').rangeEnd).toBe('2019-12-31');
+    expect(setRangeStart(getYearRange(2019), '2019-06-01').rangeEnd).toBe('2019-12-31');
   });
 
   it('moves an end that would precede the new start', () => {
-    expect(withRangeStart(getYearRange(2019), '2020-06-01').rangeEnd).toBe('2020-06-01');
+    expect(setRangeStart(getYearRange(2019), '2020-06-01').rangeEnd).toBe('2020-06-01');
   });
 });
 

@@ -3,7 +3,7 @@ import { createLibrary, createMetadata } from '../../../testing/factories';
 import { getMatchingIds } from '../../../testing/stateHelpers';
 import { getSelectableYears } from '../../domain/dateRange';
 import { createRangeFilter } from '../../domain/deckFilter';
-import { selectAssetCountsByYear, selectTimeline } from '../decks/shortcutSelectors';
+import { selectAssetCountsByYear, selectTimeline } from '../decks/overviewSelectors';
 import { selectOldestYear } from '../library/librarySelectors';
 
 describe('with dates of 0, null and the year 52000', () => {

@@ -1,6 +1,9 @@
 import type { Asset } from '../../domain/asset';
+import { findCover } from '../../domain/cover';
 import type { RootState } from '../types';
 import type { AlbumContents } from './albumsSlice';
+
+const COVER_CANDIDATE_COUNT = 10;
 
 export const selectAlbumRevision = (state: RootState): number => state.albums.revision;
 
@@ -9,6 +12,8 @@ export const selectAlbumContents = (state: RootState, albumId: string): AlbumCon
   state.albums.contentsByAlbumId[albumId];
 
 export function selectAlbumCover(state: RootState, albumId: string): Asset | undefined {
-  const newestAssetId = selectAlbumContents(state, albumId)?.assetIds[0];
-  return newestAssetId === undefined ? undefined : state.library.index?.getAsset(newestAssetId);
+  const newestIds = selectAlbumContents(state, albumId)?.assetIds.slice(0, COVER_CANDIDATE_COUNT);
+  return findCover(
+    newestIds?.flatMap((assetId) => state.library.index?.getAsset(assetId) ?? []) ?? [],
+  );
 }

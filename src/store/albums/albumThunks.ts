@@ -1,22 +1,21 @@
 import type { Album } from '../../domain/asset';
+import type { PhotoLibrary } from '../../services/PhotoLibrary';
 import { selectPermissionStatus } from '../library/librarySelectors';
 import { selectExcludedAlbumIds } from '../settings/exclusionSelectors';
-import type { AppThunk } from '../types';
+import type { AppThunk, RootState } from '../types';
 import { selectAlbumContents, selectAlbumRevision } from './albumSelectors';
 import { albumLoaded, type AlbumContents } from './albumsSlice';
 
 export type AlbumListResult =
   { status: 'ready'; albums: Album[] } | { status: 'restricted' | 'failed' };
 
-function checkAlbumsRestricted(): AppThunk<boolean> {
-  return (_dispatch, getState, { photoLibrary }) =>
-    selectPermissionStatus(getState()) === 'limited' &&
-    !photoLibrary.capabilities.listsAlbumsUnderLimitedAccess;
+function areAlbumsRestricted(state: RootState, { capabilities }: PhotoLibrary): boolean {
+  return selectPermissionStatus(state) === 'limited' && !capabilities.listsAlbumsUnderLimitedAccess;
 }
 
 export function listAlbums(): AppThunk<Promise<AlbumListResult>> {
-  return async (dispatch, _getState, { photoLibrary }) => {
-    if (dispatch(checkAlbumsRestricted())) return { status: 'restricted' };
+  return async (_dispatch, getState, { photoLibrary }) => {
+    if (areAlbumsRestricted(getState(), photoLibrary)) return { status: 'restricted' };
     try {
       return { status: 'ready', albums: await photoLibrary.getAlbums() };
     } catch {
@@ -26,10 +25,11 @@ export function listAlbums(): AppThunk<Promise<AlbumListResult>> {
 }
 
 function readAlbum(albumId: string): AppThunk<Promise<Omit<AlbumContents, 'revision'>>> {
-  return async (dispatch, getState, { photoLibrary }) => {
+  return async (_dispatch, getState, { photoLibrary }) => {
     // The last known members keep an excluded album hidden while it cannot be read.
     const knownAssetIds = selectAlbumContents(getState(), albumId)?.assetIds ?? [];
-    if (dispatch(checkAlbumsRestricted())) return { status: 'restricted', assetIds: knownAssetIds };
+    if (areAlbumsRestricted(getState(), photoLibrary))
+      return { status: 'restricted', assetIds: knownAssetIds };
     try {
       const assetIds = await photoLibrary.getAlbumAssetIds(albumId);
       return assetIds ? { status: 'ready', assetIds } : { status: 'missing', assetIds: [] };

@@ -3,10 +3,10 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { libraryReadStarted } from '../actions';
 
 /** `restricted`: albums cannot be read under limited access. `missing`: the album was deleted. */
-export type AlbumStatus = 'ready' | 'missing' | 'restricted' | 'failed';
+export type AlbumError = 'missing' | 'restricted' | 'failed';
 
 export interface AlbumContents {
-  status: AlbumStatus;
+  status: 'ready' | AlbumError;
   /** Newest first. */
   assetIds: string[];
   revision: number;

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Asset } from '../../domain/asset';
 import type { IsoDate } from '../../domain/dateRange';
 import { selectIsFavorite } from '../favorites/favoriteSelectors';
-import { selectDayAssets } from '../library/librarySelectors';
+import { selectDayAssets } from '../library/daySelectors';
 import type { RootState } from '../types';
 import { selectDecisionAction } from './decisionSelectors';
 

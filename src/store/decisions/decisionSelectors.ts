@@ -21,6 +21,7 @@ export function selectDecisionAction(state: RootState, asset: Asset): DecisionAc
   return isInEffect(decision) ? decision.action : null;
 }
 
+/** A new index needs a new per-shard cache, because it decides which entries are listed. */
 const selectPendingCollector = createSelector([selectIndex], (index) =>
   memoizeByShard(
     (shard) => (index ? getPendingEntries(shard, index) : []),
@@ -31,12 +32,17 @@ const selectPendingCollector = createSelector([selectIndex], (index) =>
   ),
 );
 
+const selectPendingShards = (
+  state: RootState,
+): { entriesByShard: readonly PendingEntry[][]; count: number } =>
+  selectPendingCollector(state)(state.decisions);
+
 const selectPendingEntriesByShard = (state: RootState): readonly PendingEntry[][] =>
-  selectPendingCollector(state)(state.decisions).entriesByShard;
+  selectPendingShards(state).entriesByShard;
 
 /** Null while the index loads. */
 export const selectPendingCount = (state: RootState): number | null =>
-  selectIndex(state) && selectPendingCollector(state)(state.decisions).count;
+  selectIndex(state) && selectPendingShards(state).count;
 
 /** Review's list, newest decision first. */
 const selectPendingEntries = createSelector([selectPendingEntriesByShard], (entriesByShard) =>

@@ -39,7 +39,9 @@ export function decideBurst(assets: readonly Asset[], keptAssetIds: ReadonlySet<
 
     const entries = assets
       .filter((asset) => selectIndex(state)?.getVerifiedAsset(asset.id, asset))
-      .map((asset) => ({ asset, decision: decideAsset(asset) }));
+      .map((asset) => ({ asset, decision: decideAsset(asset) }))
+      .filter(({ asset, decision }) => decision !== getDecision(state.decisions, asset));
+    if (entries.length === 0) return;
     dispatch(burstDecided({ entries, date: toIsoDate(now) }));
   };
 }

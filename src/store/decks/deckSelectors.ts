@@ -1,4 +1,5 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import type { Asset } from '../../domain/asset';
 import { findCover } from '../../domain/cover';
@@ -32,6 +33,13 @@ export const selectDeck = (state: RootState, deckId: string): Deck | undefined =
 
 export const selectShuffleDeck = (state: RootState): Deck | undefined =>
   state.decks.find((deck) => deck.filter.type === 'shuffle');
+
+/** The unsaved deck that a shortcut with this filter resumes. */
+export const selectShortcutDeck = (state: RootState, filter: DeckFilter): Deck | undefined =>
+  state.decks.find(
+    (deck) =>
+      !deck.isSaved && deck.filter.type === filter.type && shallowEqual(deck.filter, filter),
+  );
 
 /** Most recently opened first. */
 export const selectSavedDecks = createSelector([(state: RootState) => state.decks], (decks) =>

@@ -7,13 +7,11 @@ import {
 import { SHUFFLE_FILTER, type DeckFilter } from '../../domain/deckFilter';
 import type { AppThunk } from '../types';
 import {
-  createDraftQuery,
-  selectRemainingCount,
+  selectShortcutDeck,
   selectShuffleDeck,
   selectShuffleRemainingCount,
 } from './deckSelectors';
 import { deckCreated } from './decksSlice';
-import { selectShortcutDeck } from './progressSelectors';
 
 // Each thunk returns the id of the deck to open.
 
@@ -45,20 +43,26 @@ export function repeatDeck({ id, name, filter, isSaved }: Deck): AppThunk<string
   return createDeck({ name, filter, isSaved, includeSwiped: true }, id);
 }
 
+function replaceShuffleDeck(includeSwiped: boolean): AppThunk<string> {
+  return (dispatch, getState) => {
+    const options = { name: '', filter: SHUFFLE_FILTER, includeSwiped, isSaved: false };
+    return dispatch(createDeck(options, selectShuffleDeck(getState())?.id));
+  };
+}
+
 /** Resumes the shuffle, or replaces it once it is finished. */
 export function prepareShuffleDeck(): AppThunk<string> {
   return (dispatch, getState) => {
     const state = getState();
     const deck = selectShuffleDeck(state);
     if (deck && selectShuffleRemainingCount(state) !== 0) return deck.id;
-
-    // With everything swiped, Home labels this action "Swipe again".
-    const isEverythingSwiped = selectRemainingCount(state, createDraftQuery(SHUFFLE_FILTER)) === 0;
-    const includeSwiped = isEverythingSwiped || !state.settings.hideSwipedInShuffle;
-    return dispatch(
-      createDeck({ name: '', filter: SHUFFLE_FILTER, includeSwiped, isSaved: false }, deck?.id),
-    );
+    return dispatch(replaceShuffleDeck(!state.settings.hideSwipedInShuffle));
   };
+}
+
+/** Overrides `hideSwipedInShuffle`, so only a control labelled "Swipe again" may dispatch it. */
+export function repeatShuffleDeck(): AppThunk<string> {
+  return replaceShuffleDeck(true);
 }
 
 /** Resumes the unsaved deck with this filter, or creates it. */

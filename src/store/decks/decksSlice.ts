@@ -19,20 +19,19 @@ function findDeck(decks: Deck[], deckId: string | null): Deck | undefined {
   return decks[original(decks).findIndex((deck) => deck.id === deckId)];
 }
 
-function countSwipes(
+function updateDeckCounts(
   decks: Deck[],
   swipe: Pick<Swipe, 'deckId' | 'direction'>,
   delta: number,
 ): void {
   const deck = findDeck(decks, swipe.deckId);
   if (!deck) return;
-  const countKeys = [
-    'cursor',
-    swipe.direction === 'left' ? 'letGoCount' : 'keptCount',
-    ...(swipe.direction === 'up' ? (['favoritedCount'] as const) : []),
-  ] as const;
   // After a crash in mid-write, a count can be one behind the decisions.
-  for (const key of countKeys) deck[key] = Math.max(deck[key] + delta, 0);
+  const addDelta = (count: number): number => Math.max(count + delta, 0);
+  deck.cursor = addDelta(deck.cursor);
+  if (swipe.direction === 'left') deck.letGoCount = addDelta(deck.letGoCount);
+  else deck.keptCount = addDelta(deck.keptCount);
+  if (swipe.direction === 'up') deck.favoritedCount = addDelta(deck.favoritedCount);
 }
 
 /** Anniversary decks of earlier dates can no longer be opened, and would pile up daily. */
@@ -44,10 +43,10 @@ function isExpired(deck: Deck, newDeck: Deck): boolean {
   );
 }
 
-/** A repeated shuffle overrides `hideSwipedInShuffle`, so a new one must take its place. */
+/** An unsaved deck that was repeated would go on offering swiped assets, so it is dropped. */
 function restartDecks(decks: Deck[]): Deck[] {
   return decks
-    .filter((deck) => !(deck.filter.type === 'shuffle' && deck.includeSwiped))
+    .filter((deck) => deck.isSaved || !deck.includeSwiped)
     .map((deck) => ({ ...deck, ...INITIAL_DECK_COUNTS }));
 }
 
@@ -77,8 +76,8 @@ const decksSlice = createSlice({
         const deck = findDeck(decks, payload.deckId);
         if (deck) deck.lastOpenedAt = payload.openedAt;
       })
-      .addCase(assetSwiped, (decks, { payload }) => countSwipes(decks, payload.swipe, 1))
-      .addCase(swipeUndone, (decks, { payload }) => countSwipes(decks, payload.swipe, -1))
+      .addCase(assetSwiped, (decks, { payload }) => updateDeckCounts(decks, payload.swipe, 1))
+      .addCase(swipeUndone, (decks, { payload }) => updateDeckCounts(decks, payload.swipe, -1))
       .addCase(assetsRescued, (decks, { payload }) => {
         const countsByDeckId = new Map<string, number>();
         for (const { decision } of payload.entries) {
@@ -86,7 +85,7 @@ const decksSlice = createSlice({
           countsByDeckId.set(decision.deckId, (countsByDeckId.get(decision.deckId) ?? 0) + 1);
         }
         countsByDeckId.forEach((count, deckId) =>
-          countSwipes(decks, { deckId, direction: 'left' }, -count),
+          updateDeckCounts(decks, { deckId, direction: 'left' }, -count),
         );
       })
       .addCase(historyReset, restartDecks)

@@ -1,8 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import { findNewestCovers } from '../../domain/cover';
-import type { Deck } from '../../domain/deck';
 import type { DeckFilter } from '../../domain/deckFilter';
 import { getDecision } from '../../domain/decisionShards';
 import type { AssetSummary } from '../../domain/sizeEstimate';
@@ -10,18 +8,16 @@ import { selectDecisions } from '../decisions/decisionSelectors';
 import { selectAssetCount } from '../library/librarySelectors';
 import { selectExclusionPredicate } from '../settings/exclusionSelectors';
 import type { RootState } from '../types';
-import { createDraftQuery, selectRemainingCount, selectRemainingSummary } from './deckSelectors';
+import {
+  createDraftQuery,
+  selectRemainingCount,
+  selectRemainingSummary,
+  selectShortcutDeck,
+} from './deckSelectors';
 import { selectMatchingAssets } from './matchingAssetSelectors';
 
 const FINISHED_DECK_COVER_COUNT = 3;
 const WHOLE_LIBRARY = createDraftQuery({ type: 'oldest' });
-
-/** The unsaved deck that a shortcut with this filter resumes. */
-export const selectShortcutDeck = (state: RootState, filter: DeckFilter): Deck | undefined =>
-  state.decks.find(
-    (deck) =>
-      !deck.isSaved && deck.filter.type === filter.type && shallowEqual(deck.filter, filter),
-  );
 
 /** What a shortcut would offer if it were opened now. Null while the index loads. */
 export const selectShortcutSummary = (state: RootState, filter: DeckFilter): AssetSummary | null =>

@@ -8,11 +8,19 @@ import { selectIndex, selectPermissionStatus } from '../library/librarySelectors
 import { refreshLibrary } from '../library/refreshLibrary';
 import type { AppThunk } from '../types';
 import { deletionFinished, deletionStarted, selectIsDeleting } from './deletionSlice';
+import { planDeletion, type DeletionPlan } from './planDeletion';
 
 export interface DeletionResult {
   deleted: AssetSummary;
   /** False after a cancel, which is not a failure. */
   hasFailed: boolean;
+  /** Set when nothing was attempted, because the assets include flagged ones. */
+  flaggedPlan?: DeletionPlan;
+}
+
+export interface DeletionOptions {
+  /** The user has agreed to delete favourites and photos kept before. */
+  includesFlagged?: boolean;
 }
 
 interface BatchResult {
@@ -37,8 +45,7 @@ function deleteInBatches(assetIds: readonly string[]): AppThunk<Promise<BatchRes
     }
 
     try {
-      const listedIds = findPendingEntries(getState(), assetIds).map(({ asset }) => asset.id);
-      for (const batchIds of splitIntoChunks(listedIds, MAX_DELETION_BATCH_SIZE)) {
+      for (const batchIds of splitIntoChunks(assetIds, MAX_DELETION_BATCH_SIZE)) {
         if ((await promptQueue(deleteBatch, batchIds)) === 'cancelled') break;
       }
       return { confirmedEntries, hasFailed: false };
@@ -48,13 +55,20 @@ function deleteInBatches(assetIds: readonly string[]): AppThunk<Promise<BatchRes
   };
 }
 
-function deleteAndVerify(assetIds: readonly string[]): AppThunk<Promise<DeletionResult>> {
+function deleteAndVerify(
+  assetIds: readonly string[],
+  { includesFlagged }: DeletionOptions,
+): AppThunk<Promise<DeletionResult>> {
   return async (dispatch, getState) => {
-    // The index may be stale: an id can have vanished, or can name another photo by now.
+    // The index may be stale: an id can have vanished, name another photo or be a favourite by now.
     if (!(await dispatch(refreshLibrary()))) return { deleted: NOTHING_DELETED, hasFailed: true };
-    const wasAccessFull = selectPermissionStatus(getState()) === 'full';
+    const plan = planDeletion(getState(), assetIds);
+    if (!includesFlagged && plan.unflaggedAssetIds.length < plan.assetIds.length) {
+      return { deleted: NOTHING_DELETED, hasFailed: false, flaggedPlan: plan };
+    }
 
-    const { confirmedEntries, hasFailed } = await dispatch(deleteInBatches(assetIds));
+    const wasAccessFull = selectPermissionStatus(getState()) === 'full';
+    const { confirmedEntries, hasFailed } = await dispatch(deleteInBatches(plan.assetIds));
     if (confirmedEntries.length === 0 && !hasFailed) return { deleted: NOTHING_DELETED, hasFailed };
 
     // The device can report success and keep an asset, so only a new read counts as proof.
@@ -80,12 +94,13 @@ function deleteAndVerify(assetIds: readonly string[]): AppThunk<Promise<Deletion
 /** Deletes the members of `assetIds` that Review lists. Does nothing while a deletion runs. */
 export function deletePendingAssets(
   assetIds: readonly string[],
+  options: DeletionOptions = {},
 ): AppThunk<Promise<DeletionResult>> {
   return async (dispatch, getState) => {
     if (selectIsDeleting(getState())) return { deleted: NOTHING_DELETED, hasFailed: false };
     dispatch(deletionStarted());
     try {
-      return await dispatch(deleteAndVerify(assetIds));
+      return await dispatch(deleteAndVerify(assetIds, options));
     } finally {
       dispatch(deletionFinished());
     }

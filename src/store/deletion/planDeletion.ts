@@ -1,7 +1,7 @@
 import type { PendingEntry } from '../../domain/pendingAssets';
 import { findPendingEntries } from '../decisions/decisionSelectors';
 import { selectIsFavorite } from '../favorites/favoriteSelectors';
-import type { AppThunk } from '../types';
+import type { RootState } from '../types';
 
 export interface DeletionPlan {
   assetIds: string[];
@@ -12,20 +12,17 @@ export interface DeletionPlan {
 }
 
 /** Describes what deleting `assetIds` would remove, so that the user can leave some out. */
-export function planDeletion(assetIds: readonly string[]): AppThunk<DeletionPlan> {
-  return (_dispatch, getState) => {
-    const state = getState();
-    const entries = findPendingEntries(state, assetIds);
-    const isFavorite = ({ asset }: PendingEntry): boolean => selectIsFavorite(state, asset.id);
-    const wasKept = ({ decision }: PendingEntry): boolean => decision.wasKept === true;
+export function planDeletion(state: RootState, assetIds: readonly string[]): DeletionPlan {
+  const entries = findPendingEntries(state, assetIds);
+  const isFavorite = ({ asset }: PendingEntry): boolean => selectIsFavorite(state, asset.id);
+  const wasKept = ({ decision }: PendingEntry): boolean => decision.wasKept === true;
 
-    return {
-      assetIds: entries.map(({ asset }) => asset.id),
-      unflaggedAssetIds: entries
-        .filter((entry) => !isFavorite(entry) && !wasKept(entry))
-        .map(({ asset }) => asset.id),
-      favoriteCount: entries.filter(isFavorite).length,
-      keptBeforeCount: entries.filter(wasKept).length,
-    };
+  return {
+    assetIds: entries.map(({ asset }) => asset.id),
+    unflaggedAssetIds: entries
+      .filter((entry) => !isFavorite(entry) && !wasKept(entry))
+      .map(({ asset }) => asset.id),
+    favoriteCount: entries.filter(isFavorite).length,
+    keptBeforeCount: entries.filter(wasKept).length,
   };
 }

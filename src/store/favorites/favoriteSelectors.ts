@@ -4,6 +4,7 @@ import { shallowEqual } from 'react-redux';
 import { compareByCaptureTime } from '../../domain/captureTime';
 import { sortNewestFirst } from '../../domain/deckOrder';
 import type { FavoriteEvent } from '../../domain/favoriteEvent';
+import type { PhotoLibraryCapabilities } from '../../services/PhotoLibrary';
 import { NO_ASSETS, selectIndex } from '../library/librarySelectors';
 import type { RootState } from '../types';
 
@@ -81,10 +82,14 @@ export const selectRedundantEvent = (state: RootState): FavoriteEvent | undefine
 export const selectUnsyncedFavoriteCount = (state: RootState): number =>
   selectListedUnsyncedEvents(state).filter((event) => event.status !== 'queued').length;
 
-/** The next write would be the first one, so a system prompt for it needs explaining. */
-export function selectIsFirstFavoriteWriteQueued(state: RootState): boolean {
+/** The next write would open the system's first prompt, which needs explaining beforehand. */
+export function selectNeedsFavoritePromptNotice(
+  state: RootState,
+  { promptsOnFavoriteWrite }: Pick<PhotoLibraryCapabilities, 'promptsOnFavoriteWrite'>,
+): boolean {
   const event = selectNextQueuedEvent(state);
   return (
+    promptsOnFavoriteWrite &&
     !state.settings.hasSeenFavoritePromptNotice &&
     event !== undefined &&
     event.value !== selectDeviceFavorite(state, event.assetId)

@@ -4,7 +4,7 @@ import type { ThunkContext } from '../ThunkContext';
 import type { AppThunk, RootState, StartListening } from '../types';
 import {
   selectDeviceFavorite,
-  selectIsFirstFavoriteWriteQueued,
+  selectNeedsFavoritePromptNotice,
   selectNextQueuedEvent,
   selectRedundantEvent,
 } from './favoriteSelectors';
@@ -44,9 +44,10 @@ function syncEvent(event: FavoriteEvent): AppThunk<Promise<void>> {
 /** Writes queued favourite events to the device, one at a time. */
 export function startFavoriteSync(startListening: StartListening, context: ThunkContext): void {
   function getNextEvent(state: RootState): FavoriteEvent | undefined {
-    const isWaitingForNotice =
-      context.photoLibrary.capabilities.promptsOnFavoriteWrite &&
-      selectIsFirstFavoriteWriteQueued(state);
+    const isWaitingForNotice = selectNeedsFavoritePromptNotice(
+      state,
+      context.photoLibrary.capabilities,
+    );
     const queuedEvent = isWaitingForNotice ? undefined : selectNextQueuedEvent(state);
     return queuedEvent ?? selectRedundantEvent(state);
   }

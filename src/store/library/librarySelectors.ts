@@ -1,9 +1,5 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import type { Asset } from '../../domain/asset';
 import type { AssetIndex } from '../../domain/AssetIndex';
-import { groupBursts } from '../../domain/bursts';
-import { toTimeInterval, type IsoDate } from '../../domain/dateRange';
 import type { PermissionStatus } from '../../services/PhotoLibrary';
 import type { RootState } from '../types';
 import { isAccessGranted } from './librarySlice';
@@ -30,11 +26,3 @@ export const selectAssetCount = (state: RootState): number | null =>
 
 export const selectOldestYear = (state: RootState): number | undefined =>
   state.library.index?.months[0]?.year;
-
-export const selectDayAssets = createSelector(
-  [selectIndex, (_state: RootState, date: IsoDate) => date],
-  (index, date) =>
-    index?.getAssetsInInterval(toTimeInterval({ rangeStart: date, rangeEnd: date })) ?? NO_ASSETS,
-);
-
-export const selectDayGroups = createSelector([selectDayAssets], groupBursts);

@@ -33,7 +33,7 @@ const librarySlice = createSlice({
       state.permissionStatus = permissionStatus;
     },
     previewLoaded(state, { payload: previewIndex }: PayloadAction<AssetIndex>) {
-      Object.assign(state, { previewIndex });
+      return { ...initialState, permissionStatus: state.permissionStatus, previewIndex };
     },
     libraryReadFailed(state) {
       state.hasReadFailed = true;

@@ -1,6 +1,7 @@
 import { buildAssetIndex } from '../../domain/buildAssetIndex';
 import { reconcilePendingDecisions } from '../../domain/pendingAssets';
 import type { PermissionStatus } from '../../services/PhotoLibrary';
+import { yieldToUi } from '../../services/yieldToUi';
 import { indexLoaded, libraryReadStarted } from '../actions';
 import { loadExcludedAlbums } from '../albums/albumThunks';
 import type { AppThunk } from '../types';
@@ -13,10 +14,6 @@ import {
 } from './librarySlice';
 
 const PREVIEW_ASSET_COUNT = 100;
-
-function yieldToUi(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 function checkPermission(): AppThunk<Promise<PermissionStatus>> {
   return async (dispatch, _getState, { photoLibrary }) =>
@@ -59,8 +56,9 @@ function readLibrary(): AppThunk<Promise<boolean>> {
  * it failed or access is not granted. The old index serves meanwhile.
  */
 export function refreshLibrary(): AppThunk<Promise<boolean>> {
-  return (dispatch, _getState, context) =>
-    (context.queuedLibraryRead ??= context.libraryReadQueue(async () => {
+  return (dispatch, _getState, context) => {
+    async function runQueuedRead(): Promise<boolean> {
+      // From here on, a new request needs a read of its own.
       context.queuedLibraryRead = null;
       try {
         return await dispatch(readLibrary());
@@ -68,5 +66,10 @@ export function refreshLibrary(): AppThunk<Promise<boolean>> {
         dispatch(libraryReadFailed());
         return false;
       }
-    }));
+    }
+
+    // The queue never starts a task synchronously, so this is assigned before it is cleared.
+    context.queuedLibraryRead ??= context.libraryReadQueue(runQueuedRead);
+    return context.queuedLibraryRead;
+  };
 }

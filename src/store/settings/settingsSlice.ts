@@ -4,7 +4,7 @@ import { getExclusionKey, type ExclusionFilter } from '../../domain/exclusionFil
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
 import { storedStateLoaded } from '../actions';
 
-function withoutFilter(settings: Settings, filter: ExclusionFilter): ExclusionFilter[] {
+function getOtherFilters(settings: Settings, filter: ExclusionFilter): ExclusionFilter[] {
   const key = getExclusionKey(filter);
   return settings.exclusionFilters.filter((candidate) => getExclusionKey(candidate) !== key);
 }
@@ -20,10 +20,10 @@ const settingsSlice = createSlice({
       Object.assign(settings, payload);
     },
     exclusionFilterAdded(settings, { payload: filter }: PayloadAction<ExclusionFilter>) {
-      settings.exclusionFilters = [...withoutFilter(settings, filter), filter];
+      settings.exclusionFilters = [...getOtherFilters(settings, filter), filter];
     },
     exclusionFilterRemoved(settings, { payload: filter }: PayloadAction<ExclusionFilter>) {
-      settings.exclusionFilters = withoutFilter(settings, filter);
+      settings.exclusionFilters = getOtherFilters(settings, filter);
     },
   },
   extraReducers: (builder) =>

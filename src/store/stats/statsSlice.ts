@@ -14,14 +14,23 @@ import {
   type Swipe,
 } from '../actions';
 
-function countDecision(stats: Stats, action: DecisionAction, date: IsoDate, delta: 1 | -1): void {
+function updateDecisionCounts(
+  stats: Stats,
+  action: DecisionAction,
+  date: IsoDate,
+  delta: 1 | -1,
+): void {
   stats.swipedTotal += delta;
   stats[action === 'keep' ? 'keptTotal' : 'letGoTotal'] += delta;
   stats.swipeCountsByDate[date] = (stats.swipeCountsByDate[date] ?? 0) + delta;
 }
 
-function countSwipe(stats: Stats, { decision, direction, date }: Swipe, delta: 1 | -1): void {
-  countDecision(stats, decision.action, date, delta);
+function updateSwipeCounts(
+  stats: Stats,
+  { decision, direction, date }: Swipe,
+  delta: 1 | -1,
+): void {
+  updateDecisionCounts(stats, decision.action, date, delta);
   if (direction === 'up') stats.favoritedTotal += delta;
 }
 
@@ -32,10 +41,10 @@ const statsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(storedStateLoaded, (_stats, { payload }) => payload.stored.stats)
-      .addCase(assetSwiped, (stats, { payload }) => countSwipe(stats, payload.swipe, 1))
-      .addCase(swipeUndone, (stats, { payload }) => countSwipe(stats, payload.swipe, -1))
+      .addCase(assetSwiped, (stats, { payload }) => updateSwipeCounts(stats, payload.swipe, 1))
+      .addCase(swipeUndone, (stats, { payload }) => updateSwipeCounts(stats, payload.swipe, -1))
       .addCase(burstDecided, (stats, { payload: { entries, date } }) => {
-        for (const { decision } of entries) countDecision(stats, decision.action, date, 1);
+        for (const { decision } of entries) updateDecisionCounts(stats, decision.action, date, 1);
       })
       .addCase(assetsRescued, (stats, { payload }) => {
         stats.rescuedTotal += payload.entries.length;

@@ -36,7 +36,7 @@ function removeCards(session: SwipeSession, shouldRemove: (asset: Asset) => bool
   session.skipped = skipped.filter((asset) => !shouldRemove(asset));
 }
 
-/** Makes the next page start right behind the mounted cards, which never change. */
+/** Makes the next page start right behind the mounted cards, which keep their positions. */
 function invalidateQueue(session: SwipeSession): void {
   session.queue = session.queue.slice(0, VISIBLE_CARD_COUNT);
   session.isExhausted = false;
@@ -94,10 +94,10 @@ const swipeSessionSlice = createSlice({
       })
       .addCase(indexLoaded, (session, { payload: { index } }) => {
         if (!session) return;
-        const isGone = (asset: Asset): boolean => !index.getVerifiedAsset(asset.id, asset);
-        removeCards(session, isGone);
+        const isUnlisted = (asset: Asset): boolean => !index.getVerifiedAsset(asset.id, asset);
+        removeCards(session, isUnlisted);
         invalidateQueue(session);
-        if (session.undoSlot && isGone(session.undoSlot.asset)) session.undoSlot = null;
+        if (session.undoSlot && isUnlisted(session.undoSlot.asset)) session.undoSlot = null;
       })
       .addCase(albumLoaded, (session) => {
         if (session) invalidateQueue(session);

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { createLibrary } from '../../../../testing/factories';
@@ -55,6 +55,15 @@ describe('the full view', () => {
     await pressButton('Next', 'Next');
 
     expect(getButton('Next')).toBeDisabled();
+  });
+
+  it('unfavourites one photo for a double tap', async () => {
+    const { photoLibrary } = await openFavoriteViewer();
+
+    await fireEvent.press(getButton('Unfavourite'));
+    await pressButton('Unfavourite');
+
+    expect(photoLibrary.device.getFavoriteAssetIds()).toEqual(['asset-0', 'asset-1']);
   });
 
   it('rescues the visible photo after "Next"', async () => {

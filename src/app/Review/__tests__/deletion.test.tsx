@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createLibrary, getIds } from '../../../../testing/factories';
 import { openTab, pressButton } from '../../../../testing/screens/actions';
-import { getButton, getHeading, getStat, queryButton } from '../../../../testing/screens/queries';
+import { getHeading, getStat, queryButton } from '../../../../testing/screens/queries';
 import {
   PLATFORM,
   renderApp,
@@ -68,13 +68,13 @@ describe('"Delete all"', () => {
     expect(screen.getByText(RESULT_NOTE[PLATFORM])).toBeOnTheScreen();
   });
 
-  it('is disabled while the system prompt is open', async () => {
+  it('blocks the screen with a dialog while the system prompt is open', async () => {
     const { photoLibrary } = await openReview({ pendingAssetCount: 2 });
     photoLibrary.prompts.deletion.hold();
 
     await pressButton('Delete all');
 
-    expect(getButton('Deleting…')).toBeDisabled();
+    expect(screen.getByRole('heading', { name: 'Deleting…' })).toBeOnTheScreen();
   });
 
   it('shows no dialog after a cancel', async () => {

@@ -24,7 +24,7 @@ import { renderApp } from '../../../../testing/screens/renderApp';
 import { finishAnimations, flushUpdates } from '../../../../testing/screens/timers';
 
 function getMountedCards() {
-  return screen.getAllByTestId(/^(top|next|departed)Card$/, { includeHiddenElements: true });
+  return screen.getAllByTestId(/^(top|next|swiped)Card$/, { includeHiddenElements: true });
 }
 
 describe('dragging a card', () => {

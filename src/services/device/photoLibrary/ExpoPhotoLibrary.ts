@@ -28,6 +28,7 @@ const IS_WRITE_ONLY = false;
 const IOS_CAPABILITIES: PhotoLibraryCapabilities = {
   isDeletionPermanent: false,
   promptsOnFavoriteWrite: false,
+  backgroundsAppOnPrompt: false,
   downloadsCloudAssets: true,
   reportsLivePhotos: true,
   listsAlbumsUnderLimitedAccess: false,
@@ -36,6 +37,7 @@ const IOS_CAPABILITIES: PhotoLibraryCapabilities = {
 const ANDROID_CAPABILITIES: PhotoLibraryCapabilities = {
   isDeletionPermanent: true,
   promptsOnFavoriteWrite: true,
+  backgroundsAppOnPrompt: true,
   downloadsCloudAssets: false,
   reportsLivePhotos: false,
   listsAlbumsUnderLimitedAccess: true,

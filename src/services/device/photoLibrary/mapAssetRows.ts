@@ -2,6 +2,7 @@ import { MediaType, type AssetMetadata as NativeAssetRow } from 'expo-media-libr
 import { Platform } from 'react-native';
 
 import type { AssetMetadata, AssetSubtype } from '../../../domain/asset';
+import { yieldToUi } from '../../yieldToUi';
 import { getIosSubtype, inferAndroidSubtype } from './subtypes';
 
 const ROWS_PER_CHUNK = 2500;
@@ -15,7 +16,7 @@ export async function mapAssetRows(
   const assets: AssetMetadata[] = [];
 
   for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_CHUNK) {
-    if (startIndex > 0) await yieldToEventLoop();
+    if (startIndex > 0) await yieldToUi();
     for (const row of rows.slice(startIndex, startIndex + ROWS_PER_CHUNK)) {
       const subtype = isAndroid
         ? inferAndroidSubtype(row, screenshotAlbumAssetIds.has(row.id))
@@ -44,8 +45,4 @@ function toAssetMetadata(row: NativeAssetRow, subtype: AssetSubtype | null): Ass
     modificationTime: row.modificationTime ?? null,
     isFavorite: row.isFavorite,
   };
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -113,7 +113,7 @@ export class AppModel {
       direction === 'left'
         ? { state: 'pending', deckId, filename: this.listed?.[assetId] }
         : { state: 'active', deckId };
-    this.countSwipe(deckId, direction, 1);
+    this.updateSwipeCounts(deckId, direction, 1);
   }
 
   undo(): void {
@@ -122,7 +122,7 @@ export class AppModel {
     this.session.lastSwipe = null;
     if (previous) this.history.decisions[assetId] = previous;
     else delete this.history.decisions[assetId];
-    this.countSwipe(this.session.deckId, direction, -1);
+    this.updateSwipeCounts(this.session.deckId, direction, -1);
   }
 
   rescue(requestedIds: string[]): void {
@@ -150,10 +150,7 @@ export class AppModel {
 
   reset(): void {
     this.history.decisions = {};
-    for (const [deckId, deck] of Object.entries(this.history.decks)) {
-      if (deck.isShuffle && deck.includeSwiped) delete this.history.decks[deckId];
-      else deck.cursor = 0;
-    }
+    for (const deck of Object.values(this.history.decks)) deck.cursor = 0;
   }
 
   restart(): void {
@@ -163,7 +160,7 @@ export class AppModel {
     this.readLibrary();
   }
 
-  private countSwipe(deckId: string, direction: Direction, delta: number): void {
+  private updateSwipeCounts(deckId: string, direction: Direction, delta: number): void {
     const { totals } = this.history;
     totals.swiped += delta;
     totals[direction === 'left' ? 'letGo' : 'kept'] += delta;

@@ -52,8 +52,7 @@ export function openShuffle(randomValue: number): Operation {
       randomSpy.mockRestore();
       if (previousId === undefined || model.getRemainingIds(previousId).length === 0) {
         if (previousId !== undefined) delete decks[previousId];
-        const includeSwiped = model.getUndecidedIds().length === 0;
-        decks[deckId] = { isShuffle: true, includeSwiped, cursor: 0 };
+        decks[deckId] = { isShuffle: true, includeSwiped: false, cursor: 0 };
       }
       openDeck(model, app, deckId);
     },
@@ -144,7 +143,7 @@ export function deleteAssets(stride: number, outcome: DeletionOutcome): Operatio
       photoLibrary.setDeletionResponse(outcome === 'cancel' ? 'cancel' : 'confirm');
       photoLibrary.setRetainedAssetIds(retainedIds);
       photoLibrary.operations.deleteAssets.setFailing(outcome === 'fail');
-      await app.store.dispatch(deletePendingAssets(requestedIds));
+      await app.store.dispatch(deletePendingAssets(requestedIds, { includesFlagged: true }));
 
       const promptedIds = getIds(photoLibrary.prompts.deletion.requests.splice(0).flat());
       expectSameIds(promptedIds, outcome === 'fail' ? [] : expectedPromptIds);

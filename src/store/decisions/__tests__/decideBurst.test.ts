@@ -27,6 +27,15 @@ it('keeps the ticked assets and lets the others go', async () => {
   expect(getPendingIds(store)).toEqual(['asset-0', 'asset-2']);
 });
 
+it('counts nothing when the same choice is confirmed again', async () => {
+  const { store } = await createTestStore();
+  decideFirstThreeAssets(store);
+
+  decideFirstThreeAssets(store);
+
+  expect(selectStats(store.getState()).swipedTotal).toBe(3);
+});
+
 it('counts each asset as a swipe in the stats', async () => {
   const { store } = await createTestStore();
 
@@ -85,7 +94,7 @@ it('flags an earlier keep that the comparison lets go', async () => {
 
   decideFirstThreeAssets(store);
 
-  expect(store.dispatch(planDeletion(['asset-0'])).keptBeforeCount).toBe(1);
+  expect(planDeletion(store.getState(), ['asset-0']).keptBeforeCount).toBe(1);
 });
 
 it('makes no decision for an id that now names another photo', async () => {

@@ -9,7 +9,7 @@ import {
 import { INITIAL_DECK_COUNTS } from '../../../domain/deck';
 import { historyReset } from '../../actions';
 import { selectShuffleRemainingCount } from '../../decks/deckSelectors';
-import { prepareShuffleDeck } from '../../decks/deckThunks';
+import { repeatShuffleDeck } from '../../decks/deckThunks';
 import { selectFavoriteCount } from '../../favorites/favoriteSelectors';
 import { selectStats } from '../../stats/statsSlice';
 import { openSwipeSession } from '../../swipeSession/swipeThunks';
@@ -63,7 +63,7 @@ it('makes a repeated shuffle hide swiped assets again', async () => {
   const { store } = await createTestStore();
   openNewDeck(store);
   finishDeck(store);
-  store.dispatch(prepareShuffleDeck());
+  store.dispatch(repeatShuffleDeck());
 
   store.dispatch(historyReset());
   openNewDeck(store);

@@ -5,9 +5,9 @@ import { openNewDeck, swipeTopCard } from '../../../../testing/swipeHelpers';
 import { setTimeZone, TIME_ZONES } from '../../../../testing/timeZones';
 import { getYearRange } from '../../../domain/dateRange';
 import { createRangeFilter } from '../../../domain/deckFilter';
-import { selectDayGroups } from '../../library/librarySelectors';
+import { selectDayGroups } from '../../library/daySelectors';
 import { createDraftQuery, selectPreviewCards, selectRemainingSummary } from '../deckSelectors';
-import { selectAnniversary, selectTimeline } from '../shortcutSelectors';
+import { selectAnniversary, selectTimeline } from '../overviewSelectors';
 
 async function createStoreWithTimes(times: string[]) {
   const { store } = await createTestStore({ assets: times.map((time) => createMetadataAt(time)) });

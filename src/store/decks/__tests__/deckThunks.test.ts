@@ -14,7 +14,12 @@ import { settingsChanged } from '../../settings/settingsSlice';
 import { openSwipeSession } from '../../swipeSession/swipeThunks';
 import { selectSavedDecks, selectShuffleRemainingCount } from '../deckSelectors';
 import { deckDeleted, deckRenamed } from '../decksSlice';
-import { prepareShortcutDeck, prepareShuffleDeck, repeatDeck } from '../deckThunks';
+import {
+  prepareShortcutDeck,
+  prepareShuffleDeck,
+  repeatDeck,
+  repeatShuffleDeck,
+} from '../deckThunks';
 
 afterEach(() => {
   jest.useRealTimers();
@@ -121,7 +126,7 @@ describe('the shuffle', () => {
     expect(getDeck(store, openShuffle(store)).seed).not.toBe(seed);
   });
 
-  it('is replaced by one with every asset once it is finished', async () => {
+  it('is replaced once it is finished', async () => {
     const { store } = await createTestStore();
     openShuffle(store);
     finishDeck(store);
@@ -129,6 +134,25 @@ describe('the shuffle', () => {
     const newDeckId = openShuffle(store);
 
     expect(getIds(store.getState().decks)).toEqual([newDeckId]);
+  });
+
+  it('keeps hiding swiped assets when it replaces a finished one', async () => {
+    const { store } = await createTestStore();
+    openShuffle(store);
+    finishDeck(store);
+
+    openShuffle(store);
+
+    expect(getQueuedIds(store)).toEqual([]);
+  });
+
+  it('offers every asset when it is repeated', async () => {
+    const { store } = await createTestStore();
+    openShuffle(store);
+    finishDeck(store);
+
+    store.dispatch(openSwipeSession(store.dispatch(repeatShuffleDeck())));
+
     expect(getQueuedIds(store)).toHaveLength(10);
   });
 

@@ -4,11 +4,11 @@ import { openNewDeck, swipeCards, swipeTopCard } from '../../../../testing/swipe
 import type { DeckFilter } from '../../../domain/deckFilter';
 import { rescueAssets } from '../../decisions/decisionThunks';
 import { exclusionFilterAdded } from '../../settings/settingsSlice';
+import { selectShortcutDeck } from '../deckSelectors';
 import { prepareShortcutDeck } from '../deckThunks';
 import {
   selectKeptCovers,
   selectRevisitedCount,
-  selectShortcutDeck,
   selectShortcutSummary,
 } from '../progressSelectors';
 

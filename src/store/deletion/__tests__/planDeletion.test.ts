@@ -7,7 +7,7 @@ import { planDeletion } from '../planDeletion';
 it('covers only the requested assets that are pending', async () => {
   const { store } = await createTestStore({ pendingAssetCount: 2 });
 
-  expect(store.dispatch(planDeletion(['asset-1', 'asset-5']))).toEqual({
+  expect(planDeletion(store.getState(), ['asset-1', 'asset-5'])).toEqual({
     assetIds: ['asset-1'],
     unflaggedAssetIds: ['asset-1'],
     favoriteCount: 0,
@@ -19,7 +19,7 @@ it('flags favourites', async () => {
   const assets = createLibrary(2, (index) => ({ isFavorite: index === 0 }));
   const { store } = await createTestStore({ assets, pendingAssetCount: 2 });
 
-  expect(store.dispatch(planDeletion(getPendingIds(store)))).toMatchObject({
+  expect(planDeletion(store.getState(), getPendingIds(store))).toMatchObject({
     favoriteCount: 1,
     unflaggedAssetIds: ['asset-1'],
   });
@@ -32,7 +32,7 @@ it('flags assets that were kept before', async () => {
   openNewDeck(store, { includeSwiped: true });
   swipeCards(store, 'left', 2);
 
-  expect(store.dispatch(planDeletion(getPendingIds(store)))).toMatchObject({
+  expect(planDeletion(store.getState(), getPendingIds(store))).toMatchObject({
     keptBeforeCount: 1,
     unflaggedAssetIds: ['asset-1'],
   });
@@ -45,5 +45,5 @@ it('still flags a once-kept asset after it is let go twice', async () => {
     swipeTopCard(store, direction);
   }
 
-  expect(store.dispatch(planDeletion(['asset-0'])).keptBeforeCount).toBe(1);
+  expect(planDeletion(store.getState(), ['asset-0']).keptBeforeCount).toBe(1);
 });

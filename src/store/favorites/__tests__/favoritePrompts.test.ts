@@ -5,7 +5,7 @@ import { settingsChanged } from '../../settings/settingsSlice';
 import { swipeSessionClosed } from '../../swipeSession/swipeSessionSlice';
 import {
   selectIsFavorite,
-  selectIsFirstFavoriteWriteQueued,
+  selectNeedsFavoritePromptNotice,
   selectUnsyncedFavoriteCount,
 } from '../favoriteSelectors';
 import { allFavoriteWritesRequeued } from '../favoritesSlice';
@@ -26,7 +26,9 @@ describe('the first prompt', () => {
     swipeTopCard(store, 'up');
     await flushPromises();
 
-    expect(selectIsFirstFavoriteWriteQueued(store.getState())).toBe(true);
+    expect(
+      selectNeedsFavoritePromptNotice(store.getState(), { promptsOnFavoriteWrite: true }),
+    ).toBe(true);
     expect(favoritePrompt.requests).toHaveLength(0);
   });
 
@@ -45,7 +47,9 @@ describe('the first prompt', () => {
 
     swipeTopCard(store, 'down');
 
-    expect(selectIsFirstFavoriteWriteQueued(store.getState())).toBe(false);
+    expect(
+      selectNeedsFavoritePromptNotice(store.getState(), { promptsOnFavoriteWrite: true }),
+    ).toBe(false);
   });
 });
 

@@ -5,7 +5,7 @@ import { launchApp } from '../../appLifecycleThunks';
 import { createAppStore } from '../../createAppStore';
 import { selectPendingCount } from '../../decisions/decisionSelectors';
 import { selectShuffleRemainingCount } from '../../decks/deckSelectors';
-import { selectShuffleCovers } from '../../decks/shortcutSelectors';
+import { selectShuffleCovers } from '../../decks/overviewSelectors';
 import { selectFavoriteCount } from '../../favorites/favoriteSelectors';
 import { selectAssetCount, selectHasReadFailed, selectIndex } from '../librarySelectors';
 import { refreshLibrary } from '../refreshLibrary';

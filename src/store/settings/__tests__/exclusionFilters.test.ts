@@ -5,7 +5,7 @@ import { createRangeFilter, SHUFFLE_FILTER, type AlbumFilter } from '../../../do
 import type { ExclusionFilter } from '../../../domain/exclusionFilter';
 import { loadAlbum } from '../../albums/albumThunks';
 import { selectDeckCover } from '../../decks/deckSelectors';
-import { selectAnniversary, selectShuffleCovers } from '../../decks/shortcutSelectors';
+import { selectAnniversary, selectShuffleCovers } from '../../decks/overviewSelectors';
 import { selectHasReadFailed } from '../../library/librarySelectors';
 import { selectExclusionFilters, selectExclusionPredicate } from '../exclusionSelectors';
 import { exclusionFilterAdded, exclusionFilterRemoved } from '../settingsSlice';

@@ -20,7 +20,7 @@ import type { CardPosition } from './useCardMotion';
 
 const MAX_TAP_DISTANCE = 8;
 
-interface CardFaceProps {
+interface CardContentProps {
   asset: Asset;
   position: CardPosition;
   imageLoad: ImageLoad;
@@ -29,19 +29,19 @@ interface CardFaceProps {
 }
 
 /** The picture area of a card, with its badges and the buttons that lie on it. */
-export function CardFace({
+export function CardContent({
   asset,
   position,
   imageLoad,
   showsSize,
   onSwipe,
-}: CardFaceProps): ReactNode {
+}: CardContentProps): ReactNode {
   const { t, formatter } = useLocalization();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isFavorite = useAppSelector((state) => selectIsFavorite(state, asset.id));
   const earlierAction = useAppSelector((state) =>
-    position === 'departed' ? null : selectDecisionAction(state, asset),
+    position === 'swiped' ? null : selectDecisionAction(state, asset),
   );
 
   function openViewer(shouldPlay: boolean): void {

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 
+import { getFilterAlbumId, type DeckFilter } from '../domain/deckFilter';
 import { selectAlbumContents, selectAlbumRevision } from '../store/albums/albumSelectors';
-import type { AlbumContents } from '../store/albums/albumsSlice';
+import type { AlbumContents, AlbumError } from '../store/albums/albumsSlice';
 import { loadAlbum } from '../store/albums/albumThunks';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -20,4 +21,10 @@ export function useAlbumContents(albumId: string | undefined): AlbumContents | u
   return useAppSelector((state) =>
     albumId === undefined ? undefined : selectAlbumContents(state, albumId),
   );
+}
+
+/** Loads the filter's album. Null while it loads or is readable, and for other filters. */
+export function useAlbumError(filter: DeckFilter | undefined): AlbumError | null {
+  const status = useAlbumContents(filter && getFilterAlbumId(filter))?.status ?? 'ready';
+  return status === 'ready' ? null : status;
 }

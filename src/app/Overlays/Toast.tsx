@@ -3,13 +3,13 @@ import { AccessibilityInfo } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { radius, shadows, spacing } from '../design/layout';
-import { createThemedStyles } from '../design/theme';
-import { useAppDispatch, useAppSelector } from '../hooks/useStore';
-import { useLocalization } from '../i18n/LocalizationProvider';
-import { noticeDismissed, selectNotice, type Notice } from '../store/notices/noticeSlice';
-import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { radius, shadows, spacing } from '../../design/layout';
+import { createThemedStyles } from '../../design/theme';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useLocalization } from '../../i18n/LocalizationProvider';
+import { noticeDismissed, selectNotice, type Notice } from '../../store/notices/noticeSlice';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
 
 const CONFIRMATION_DURATION_MS = 2000;
 const ERROR_DURATION_MS = 5000;
