@@ -35,6 +35,12 @@ export class RemainingAssets {
     return this.summary;
   }
 
+  /** Counts the remaining assets from `startIndex` up to, but not including, `endIndex`. */
+  countBetween(shards: DecisionShards, startIndex: number, endIndex: number): number {
+    this.updateFlags(shards);
+    return this.flags.subarray(startIndex, endIndex).reduce((count, flag) => count + flag, 0);
+  }
+
   /** The next `limit` cards in the deck's order, less `loadedIds`. */
   takeCards(
     shards: DecisionShards,

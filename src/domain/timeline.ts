@@ -1,5 +1,5 @@
 import type { Asset } from './asset';
-import type { AssetIndex, MonthBucket } from './AssetIndex';
+import type { AssetIndex } from './AssetIndex';
 import { findCover } from './cover';
 import { isInEffect } from './decision';
 import type { DecisionShards } from './decisionShards';
@@ -31,28 +31,24 @@ function createEmptyYear(year: number): TimelineYear {
   return { year, months, assetCount: 0, swipedCount: 0 };
 }
 
-function countSwiped({ assets }: MonthBucket, shards: DecisionShards): number {
-  let swipedCount = 0;
-  for (const { id, shardIndex } of assets) {
-    // getDecision is inlined, because a call for each asset of the library is measurable.
-    if (isInEffect(shards[shardIndex]?.[id])) swipedCount += 1;
-  }
-  return swipedCount;
-}
-
-/** The years that have assets, newest first. */
+/** The years that have assets, newest first. `unswipedAssets` tracks `index.assets`. */
 export function buildTimeline(
   index: AssetIndex,
+  unswipedAssets: RemainingAssets,
   shards: DecisionShards,
   isExcluded: (asset: Asset) => boolean,
 ): TimelineYear[] {
   const years = new Map<number, TimelineYear>();
+  let startIndex = 0;
   for (const bucket of index.months) {
     const year = years.get(bucket.year) ?? createEmptyYear(bucket.year);
     years.set(bucket.year, year);
 
     const assetCount = bucket.assets.length;
-    const swipedCount = countSwiped(bucket, shards);
+    const endIndex = startIndex + assetCount;
+    const swipedCount = assetCount - unswipedAssets.countBetween(shards, startIndex, endIndex);
+    startIndex = endIndex;
+
     const cover = findCover(bucket.assets, isExcluded);
     year.months[bucket.month - 1] = { month: bucket.month, assetCount, swipedCount, cover };
     year.assetCount += assetCount;

@@ -99,3 +99,12 @@ textarea,
   border-radius: 3px;
   background: currentcolor;
 }
+
+/*
+ * On a phone, a covered screen keeps its layout. The web navigator removes it, and FlashList then
+ * measures every row as empty and mounts them all.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

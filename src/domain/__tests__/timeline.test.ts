@@ -6,11 +6,17 @@ import {
 } from '../../../testing/factories';
 import type { Decision } from '../decision';
 import { applyDecisionChanges, createEmptyShards } from '../decisionShards';
+import { RemainingAssets } from '../RemainingAssets';
 import { buildTimeline } from '../timeline';
 
 async function buildTimelineOfDates(dates: string[]) {
   const index = await createIndex(dates.map((date) => createMetadataAt(`${date}T12:00`)));
-  return buildTimeline(index, createEmptyShards(), () => false);
+  return buildTimeline(
+    index,
+    new RemainingAssets(index.assets, null),
+    createEmptyShards(),
+    () => false,
+  );
 }
 
 it('lists the years that have assets, newest first, with their totals', async () => {
@@ -44,6 +50,7 @@ it('counts kept and pending assets as progress, and rescued ones not', async () 
 
   const [year] = buildTimeline(
     index,
+    new RemainingAssets(index.assets, null),
     applyDecisionChanges(createEmptyShards(), changes),
     () => false,
   );
@@ -54,7 +61,12 @@ it('counts kept and pending assets as progress, and rescued ones not', async () 
 it('counts an excluded asset without using it as a cover', async () => {
   const index = await createIndex(createLibrary(2));
 
-  const [year] = buildTimeline(index, createEmptyShards(), ({ id }) => id === 'asset-0');
+  const [year] = buildTimeline(
+    index,
+    new RemainingAssets(index.assets, null),
+    createEmptyShards(),
+    ({ id }) => id === 'asset-0',
+  );
 
   expect(year?.months[0]).toMatchObject({ assetCount: 2, cover: { id: 'asset-1' } });
 });

@@ -23,6 +23,8 @@ export function createDraftQuery(filter: DeckFilter, includeSwiped = false): Dec
   return { id: 'draft', filter, includeSwiped, seed: 0 };
 }
 
+export const WHOLE_LIBRARY = createDraftQuery({ type: 'oldest' });
+
 const getRemainingAssets = weakMapMemoize(
   (assets: readonly Asset[], scope: DecisionScope) => new RemainingAssets(assets, scope),
 );

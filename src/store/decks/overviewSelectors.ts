@@ -9,6 +9,7 @@ import { selectDecisions } from '../decisions/decisionSelectors';
 import { selectIndex } from '../library/librarySelectors';
 import { selectExclusionPredicate } from '../settings/exclusionSelectors';
 import type { RootState } from '../types';
+import { selectRemainingAssets, WHOLE_LIBRARY } from './deckSelectors';
 
 const SHUFFLE_COVER_COUNT = 3;
 
@@ -48,8 +49,14 @@ export const selectAnniversary = createSelector(
 
 /** Null while the index loads. */
 export const selectTimeline = createSelector(
-  [selectIndex, selectDecisions, selectExclusionPredicate],
-  (index, shards, isExcluded) => index && buildTimeline(index, shards, isExcluded),
+  [
+    selectIndex,
+    (state: RootState) => selectRemainingAssets(state, WHOLE_LIBRARY),
+    selectDecisions,
+    selectExclusionPredicate,
+  ],
+  (index, unswipedAssets, shards, isExcluded) =>
+    index && unswipedAssets && buildTimeline(index, unswipedAssets, shards, isExcluded),
 );
 
 export const selectAssetCountsByYear = createSelector([selectIndex], (index) => {

@@ -13,11 +13,11 @@ import {
   selectRemainingCount,
   selectRemainingSummary,
   selectShortcutDeck,
+  WHOLE_LIBRARY,
 } from './deckSelectors';
 import { selectMatchingAssets } from './matchingAssetSelectors';
 
 const FINISHED_DECK_COVER_COUNT = 3;
-const WHOLE_LIBRARY = createDraftQuery({ type: 'oldest' });
 
 /** What a shortcut would offer if it were opened now. Null while the index loads. */
 export const selectShortcutSummary = (state: RootState, filter: DeckFilter): AssetSummary | null =>
