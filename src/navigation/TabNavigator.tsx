@@ -19,6 +19,8 @@ import { selectPendingCount } from '../store/decisions/decisionSelectors';
 import type { TabParamList } from './routes';
 
 const MAX_BADGE_COUNT = 999;
+const BADGE_CHARACTER_WIDTH = 7;
+const BADGE_PADDING = 11;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -39,8 +41,25 @@ function getTabOptions(
   };
 }
 
-function getBadgeText(count: number): string {
-  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+function getBadgeOptions(count: number): BottomTabNavigationOptions {
+  const text = count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
+  // Without a width of its own, the badge is limited to the icon's and truncates its text.
+  const width = BADGE_PADDING + text.length * BADGE_CHARACTER_WIDTH;
+  return {
+    tabBarBadge: text,
+    tabBarBadgeStyle: {
+      ...typography.controlLabel,
+      lineHeight: 18,
+      top: 0,
+      start: 19,
+      end: 'auto',
+      width,
+      maxWidth: width,
+      paddingHorizontal: 0,
+      color: fixedColors.white,
+      backgroundColor: fixedColors.badge,
+    },
+  };
 }
 
 export function TabNavigator(): ReactNode {
@@ -50,7 +69,7 @@ export function TabNavigator(): ReactNode {
   const pendingCount = useFocusedSelector(selectPendingCount) ?? 0;
 
   const badgeOptions: BottomTabNavigationOptions | false = pendingCount > 0 && {
-    tabBarBadge: getBadgeText(pendingCount),
+    ...getBadgeOptions(pendingCount),
     tabBarAccessibilityLabel: t('tabs.reviewWithCount', { total: pendingCount }),
   };
 
@@ -64,15 +83,6 @@ export function TabNavigator(): ReactNode {
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: typography.controlLabel,
         tabBarStyle: { height },
-        tabBarBadgeStyle: {
-          ...typography.controlLabel,
-          lineHeight: 18,
-          start: 19,
-          end: 'auto',
-          top: 0,
-          color: fixedColors.white,
-          backgroundColor: fixedColors.badge,
-        },
       }}
     >
       <Tab.Screen

@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
   controls: {
     flexDirection: 'row',
     justifyContent: 'space-between',
+    gap: spacing.tiny,
     paddingHorizontal: spacing.small,
     paddingTop: spacing.medium,
   },
