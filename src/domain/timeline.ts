@@ -1,7 +1,6 @@
 import type { Asset } from './asset';
 import type { AssetIndex } from './AssetIndex';
 import { findCover } from './cover';
-import { isInEffect } from './decision';
 import type { DecisionShards } from './decisionShards';
 
 export interface Progress {
