@@ -2,6 +2,7 @@ import type { Asset } from './asset';
 import type { AssetIndex } from './AssetIndex';
 import { findCover } from './cover';
 import type { DecisionShards } from './decisionShards';
+import type { RemainingAssets } from './RemainingAssets';
 
 export interface Progress {
   assetCount: number;
