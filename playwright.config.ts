@@ -23,6 +23,7 @@ function findChromium(): string {
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: require.resolve('./e2e/support/buildPreviewBundle'),
   fullyParallel: true,
   workers: 2,
   forbidOnly: isCi,
