@@ -8,20 +8,37 @@ import { IconTile } from '../../components/IconTile';
 import { spacing } from '../../design/layout';
 import { useColors } from '../../design/theme';
 import { useCapabilities } from '../../hooks/useServices';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import type { DeletionResult } from '../../store/deletion/deletePendingAssets';
+import type { DeletionOptions } from '../../store/deletion/deletePendingAssets';
+import {
+  deletionResultClosed,
+  selectDeletionResult,
+  selectIsDeleting,
+  type DeletionResult,
+} from '../../store/deletion/deletionSlice';
 import type { DeletionPlan } from '../../store/deletion/planDeletion';
 import { SizeEstimate } from './SizeEstimate';
-import type { Deletion } from './useDeletion';
+
+interface DeletionDialogProps {
+  onDelete: (assetIds: readonly string[], options?: DeletionOptions) => void;
+}
 
 /**
  * Blocks the app from the tap until the result, so that nothing is rescued or opened meanwhile. Its
  * steps share one modal, because iOS cannot present a modal while another is closing.
  */
-export function DeletionDialog({ progress, deleteAssets, closeDialog }: Deletion): ReactNode {
+export function DeletionDialog({ onDelete }: DeletionDialogProps): ReactNode {
   const { t } = useLocalization();
   const { accent } = useColors();
   const { isDeletionPermanent } = useCapabilities();
+  const dispatch = useAppDispatch();
+  const isDeleting = useAppSelector(selectIsDeleting);
+  const result = useAppSelector(selectDeletionResult);
+
+  function closeDialog(): void {
+    dispatch(deletionResultClosed());
+  }
 
   function getWarningProps(plan: DeletionPlan): DialogProps {
     const { assetIds, unflaggedAssetIds, favoriteCount, keptBeforeCount } = plan;
@@ -31,7 +48,7 @@ export function DeletionDialog({ progress, deleteAssets, closeDialog }: Deletion
     ];
     const leaveOutAction: ButtonProps = {
       label: t('review.leaveOut', { total: unflaggedAssetIds.length }),
-      onPress: () => deleteAssets(unflaggedAssetIds),
+      onPress: () => onDelete(unflaggedAssetIds),
     };
     return {
       artwork: <IconTile icon="star" color="favorite" size={56} />,
@@ -42,7 +59,7 @@ export function DeletionDialog({ progress, deleteAssets, closeDialog }: Deletion
         {
           label: t('review.deleteAnyway', { total: assetIds.length }),
           variant: 'destructive',
-          onPress: () => deleteAssets(assetIds, { includesFlagged: true }),
+          onPress: () => onDelete(assetIds, { includesFlagged: true }),
         },
         { label: t('common.cancel'), variant: 'secondary', onPress: closeDialog },
       ],
@@ -80,8 +97,7 @@ export function DeletionDialog({ progress, deleteAssets, closeDialog }: Deletion
     };
   }
 
-  if (progress === null) return null;
-  if (progress === 'running') {
+  if (isDeleting) {
     return (
       <Dialog
         artwork={<ActivityIndicator aria-hidden size="large" color={accent} />}
@@ -91,9 +107,10 @@ export function DeletionDialog({ progress, deleteAssets, closeDialog }: Deletion
       />
     );
   }
+  if (!result) return null;
   return (
     <Dialog
-      {...(progress.flaggedPlan ? getWarningProps(progress.flaggedPlan) : getResultProps(progress))}
+      {...(result.flaggedPlan ? getWarningProps(result.flaggedPlan) : getResultProps(result))}
     />
   );
 }

@@ -13,12 +13,15 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectPendingAssets } from '../../store/decisions/decisionSelectors';
 import { rescueAssets } from '../../store/decisions/decisionThunks';
+import {
+  deletePendingAssets,
+  type DeletionOptions,
+} from '../../store/deletion/deletePendingAssets';
 import { selectIndex } from '../../store/library/librarySelectors';
 import { DeletionDialog } from './DeletionDialog';
 import { ReviewGrid } from './ReviewGrid';
 import { ReviewSummary } from './ReviewSummary';
 import { SelectionBar } from './SelectionBar';
-import { useDeletion } from './useDeletion';
 import { useSelection } from './useSelection';
 import { useSelectionNavigation } from './useSelectionNavigation';
 
@@ -29,8 +32,13 @@ export function ReviewScreen(): ReactNode {
   const isIndexLoaded = useAppSelector(selectIndex) !== null;
   const assets = useFocusedSelector(selectPendingAssets);
   const selection = useSelection(assets);
-  const deletion = useDeletion(selection.stop);
   useSelectionNavigation(selection);
+
+  function deleteAssets(assetIds: readonly string[], options?: DeletionOptions): void {
+    void dispatch(deletePendingAssets(assetIds, options)).then(({ deleted }) => {
+      if (deleted.count > 0) selection.stop();
+    });
+  }
 
   function rescueSelection(): void {
     dispatch(rescueAssets(selection.assetIds));
@@ -58,7 +66,7 @@ export function ReviewScreen(): ReactNode {
         <LibraryBanners />
         <ReviewSummary
           isSelecting={selection.isActive}
-          onDeleteAll={() => deletion.deleteAssets(assets.map((asset) => asset.id))}
+          onDeleteAll={() => deleteAssets(assets.map((asset) => asset.id))}
         />
       </>
     );
@@ -103,11 +111,11 @@ export function ReviewScreen(): ReactNode {
       {selection.isActive && (
         <SelectionBar
           selectedCount={selection.assetIds.length}
-          onDelete={() => deletion.deleteAssets(selection.assetIds)}
+          onDelete={() => deleteAssets(selection.assetIds)}
           onRescue={rescueSelection}
         />
       )}
-      <DeletionDialog {...deletion} />
+      <DeletionDialog onDelete={deleteAssets} />
     </Screen>
   );
 }

@@ -7,16 +7,13 @@ import { findPendingEntries } from '../decisions/decisionSelectors';
 import { selectIndex, selectPermissionStatus } from '../library/librarySelectors';
 import { refreshLibrary } from '../library/refreshLibrary';
 import type { AppThunk } from '../types';
-import { deletionFinished, deletionStarted, selectIsDeleting } from './deletionSlice';
-import { planDeletion, type DeletionPlan } from './planDeletion';
-
-export interface DeletionResult {
-  deleted: AssetSummary;
-  /** False after a cancel, which is not a failure. */
-  hasFailed: boolean;
-  /** Set when nothing was attempted, because the assets include flagged ones. */
-  flaggedPlan?: DeletionPlan;
-}
+import {
+  deletionFinished,
+  deletionStarted,
+  selectIsDeleting,
+  type DeletionResult,
+} from './deletionSlice';
+import { planDeletion } from './planDeletion';
 
 export interface DeletionOptions {
   /** The user has agreed to delete favourites and photos kept before. */
@@ -99,10 +96,8 @@ export function deletePendingAssets(
   return async (dispatch, getState) => {
     if (selectIsDeleting(getState())) return { deleted: NOTHING_DELETED, hasFailed: false };
     dispatch(deletionStarted());
-    try {
-      return await dispatch(deleteAndVerify(assetIds, options));
-    } finally {
-      dispatch(deletionFinished());
-    }
+    const result = await dispatch(deleteAndVerify(assetIds, options));
+    dispatch(deletionFinished(result));
+    return result;
   };
 }
