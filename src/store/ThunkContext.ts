@@ -10,6 +10,8 @@ export interface ThunkContext extends Services {
   libraryReadQueue: LimitFunction;
   /** The library read that waits behind the running one. Further requests share it. */
   queuedLibraryRead: Promise<boolean> | null;
+  /** The library has reported a change since the last read began. */
+  hasUnreadLibraryChange: boolean;
   /** Assets whose next change event comes from the app's own favourite write. */
   ownWriteAssetIds: Set<string>;
 }
@@ -21,6 +23,7 @@ export function createThunkContext(services: Services): ThunkContext {
     albumReadQueue: pLimit(1),
     libraryReadQueue: pLimit(1),
     queuedLibraryRead: null,
+    hasUnreadLibraryChange: false,
     ownWriteAssetIds: new Set(),
   };
 }

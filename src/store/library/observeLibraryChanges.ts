@@ -7,7 +7,8 @@ const COALESCING_DELAY_MS = 500;
 
 /** Dispatch only while access is granted. Returns the unsubscribe function. */
 export function observeLibraryChanges(): AppThunk<() => void> {
-  return (dispatch, _getState, { photoLibrary, ownWriteAssetIds }) => {
+  return (dispatch, _getState, context) => {
+    const { photoLibrary, ownWriteAssetIds } = context;
     let refreshTimer: ReturnType<typeof setTimeout> | undefined;
 
     function consumeOwnWrite(change: LibraryChange): boolean {
@@ -19,9 +20,11 @@ export function observeLibraryChanges(): AppThunk<() => void> {
 
     const unsubscribe = photoLibrary.subscribeToChanges((change) => {
       if (consumeOwnWrite(change)) return;
+      context.hasUnreadLibraryChange = true;
       refreshTimer ??= setTimeout(() => {
         refreshTimer = undefined;
-        void dispatch(refreshLibrary());
+        // A deletion or a return to the foreground may have started a read meanwhile.
+        if (context.hasUnreadLibraryChange) void dispatch(refreshLibrary());
       }, COALESCING_DELAY_MS);
     });
 

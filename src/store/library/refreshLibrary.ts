@@ -60,6 +60,7 @@ export function refreshLibrary(): AppThunk<Promise<boolean>> {
     async function runQueuedRead(): Promise<boolean> {
       // From here on, a new request needs a read of its own.
       context.queuedLibraryRead = null;
+      context.hasUnreadLibraryChange = false;
       try {
         return await dispatch(readLibrary());
       } catch {

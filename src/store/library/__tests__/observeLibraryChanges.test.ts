@@ -5,6 +5,7 @@ import { selectFavoriteCount } from '../../favorites/favoriteSelectors';
 import { settingsChanged } from '../../settings/settingsSlice';
 import { undoSwipe } from '../../swipeSession/swipeThunks';
 import { selectAssetCount } from '../librarySelectors';
+import { refreshLibrary } from '../refreshLibrary';
 
 afterEach(() => jest.useRealTimers());
 
@@ -53,6 +54,32 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     // The one read precedes the prompt.
     expect(countRefreshes()).toBe(1);
   });
+
+  it('does not refresh for a deletion that has been read back already', async () => {
+    const { store, countRefreshes } = await createObservingStore({
+      platform,
+      pendingAssetCount: 1,
+    });
+
+    await store.dispatch(deletePendingAssets(['asset-0']));
+    await jest.runAllTimersAsync();
+
+    // One read precedes the prompt, and one verifies the deletion.
+    expect(countRefreshes()).toBe(2);
+  });
+});
+
+it('refreshes for an event that arrives while a read is running', async () => {
+  const { store, photoLibrary } = await createObservingStore();
+  const releaseRead = photoLibrary.operations.getAllAssets.hold();
+  void store.dispatch(refreshLibrary());
+  await jest.advanceTimersByTimeAsync(0);
+
+  photoLibrary.device.removeAssets(['asset-0']);
+  releaseRead();
+  await jest.runAllTimersAsync();
+
+  expect(selectAssetCount(store.getState())).toBe(9);
 });
 
 it('coalesces a series of change events into one refresh', async () => {
