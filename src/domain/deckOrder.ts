@@ -36,16 +36,17 @@ function takeInOrder(
   return page;
 }
 
-function countDatedAssets(assets: readonly Asset[]): number {
+/** `assets` is oldest first with undated assets last, where they stay. */
+function takeNewest(assets: readonly Asset[], limit: number, isEligible: AssetPredicate): Asset[] {
   let datedCount = assets.length;
   while (assets[datedCount - 1]?.captureTime === null) datedCount -= 1;
-  return datedCount;
+  return takeInOrder(assets, limit, isEligible, (position) =>
+    position < datedCount ? datedCount - 1 - position : position,
+  );
 }
 
-/** `assets` is oldest first with undated assets last, where they stay. */
 export function sortNewestFirst(assets: readonly Asset[]): Asset[] {
-  const datedCount = countDatedAssets(assets);
-  return assets.slice(0, datedCount).reverse().concat(assets.slice(datedCount));
+  return takeNewest(assets, assets.length, () => true);
 }
 
 /** Sorts only when the candidates reach twice `limit`, so most assets cost one comparison. */
@@ -79,12 +80,8 @@ export function takeDeckPage(
   switch (deck.filter.type) {
     case 'shuffle':
       return takeInOrder(assets, limit, isEligible, createShuffleOrder(assets.length, deck.seed));
-    case 'recent': {
-      const datedCount = countDatedAssets(assets);
-      return takeInOrder(assets, limit, isEligible, (position) =>
-        position < datedCount ? datedCount - 1 - position : position,
-      );
-    }
+    case 'recent':
+      return takeNewest(assets, limit, isEligible);
     case 'sizeDescending':
       return takeLargest(assets, limit, isEligible);
     default:
