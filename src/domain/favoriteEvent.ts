@@ -15,12 +15,17 @@ export interface FavoriteEvent {
 /** The latest event of each asset, by asset id. */
 export type FavoriteEvents = Record<string, FavoriteEvent>;
 
-export function createFavoriteEvent(id: string, asset: Asset, value: boolean): FavoriteEvent {
+export function createFavoriteEvent(
+  id: string,
+  asset: Asset,
+  value: boolean,
+  time: Date,
+): FavoriteEvent {
   return {
     id,
     assetId: asset.id,
     value,
-    at: new Date().toISOString(),
+    at: time.toISOString(),
     status: 'queued',
     fingerprint: getFingerprint(asset),
   };

@@ -5,6 +5,6 @@ import { favoriteChanged } from './favoritesSlice';
 
 export function unfavoriteAsset(asset: Asset): AppThunk {
   return (dispatch, _getState, { createUuid }) => {
-    dispatch(favoriteChanged(createFavoriteEvent(createUuid(), asset, false)));
+    dispatch(favoriteChanged(createFavoriteEvent(createUuid(), asset, false, new Date())));
   };
 }

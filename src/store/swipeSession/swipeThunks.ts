@@ -46,7 +46,7 @@ export function swipeCard(assetId: string, direction: SwipeDirection): AppThunk 
     };
     const favoriteValue = getFavoriteValue(direction);
     const favoriteEvent =
-      favoriteValue === null ? null : createFavoriteEvent(createUuid(), asset, favoriteValue);
+      favoriteValue === null ? null : createFavoriteEvent(createUuid(), asset, favoriteValue, now);
     dispatch(assetSwiped({ swipe, favoriteEvent }));
   };
 }
@@ -59,7 +59,7 @@ export function undoSwipe(): AppThunk {
     const favoriteEvent =
       getFavoriteValue(swipe.direction) === null
         ? null
-        : createFavoriteEvent(createUuid(), swipe.asset, swipe.previousFavorite);
+        : createFavoriteEvent(createUuid(), swipe.asset, swipe.previousFavorite, new Date());
     dispatch(swipeUndone({ swipe, favoriteEvent }));
   };
 }

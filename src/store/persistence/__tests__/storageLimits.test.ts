@@ -96,7 +96,7 @@ describe('10,000 refused favorite events', () => {
     const assets = createPhoneLibrary(FAVORITE_EVENT_COUNT + 1, createAndroidId);
     const shardsByKey = new Map<string, FavoriteEvents>();
     for (const metadata of assets.slice(1)) {
-      const event = createFavoriteEvent(UUID, createIndexedAsset(metadata), true);
+      const event = createFavoriteEvent(UUID, createIndexedAsset(metadata), true, new Date());
       const key = getFavoriteShardKey(getShardIndex(event.assetId));
       shardsByKey.set(key, {
         ...shardsByKey.get(key),
