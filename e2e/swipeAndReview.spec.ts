@@ -48,10 +48,9 @@ test('access granted in the system settings opens Home', async ({ preview, page 
   await expect(page.getByText('Your memories')).toBeVisible();
 });
 
-test('revoked access returns from Swipe to the Permission screen', async ({ preview, page }) => {
+test('revoked access returns from Swipe to the Permission screen', async ({ preview }) => {
   await swipeInShuffle(preview, []);
-  await page.evaluate(() => window.preview.photoLibrary.device.setPermissionStatus('blocked'));
-  await preview.returnToForeground();
+  await preview.changePermission('blocked');
 
   await expect(preview.getByLabel('button', 'Open system settings')).toBeVisible();
 });

@@ -1,17 +1,22 @@
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import type { FakePhotoLibrary } from '../../dev/fakes/FakePhotoLibrary';
 import type { AssetMetadata } from '../../src/domain/asset';
 import type { Language } from '../../src/domain/settings';
 import { getDirectionVector, type SwipeDirection } from '../../src/domain/swipe';
 import { createI18n } from '../../src/i18n/createI18n';
+import type { PermissionStatus } from '../../src/services/PhotoLibrary';
 
 const DRAG_STEP_COUNT = 8;
 /** Longer than the velocity tracker's window, so that a release is not a flick. */
 const DRAG_REST_MS = 150;
+const MAX_SCROLL_WINDOW_COUNT = 10;
 const LONG_PRESS_MS = 700;
 /** Covers the longest transition, a card's spring. */
 const MAX_ANIMATION_DURATION_MS = 500;
+
+type OperationName = keyof FakePhotoLibrary['operations'];
 
 interface Point {
   x: number;
@@ -67,6 +72,10 @@ export class Preview {
 
   getTopCard(): Locator {
     return this.page.getByTestId('topCard');
+  }
+
+  async waitForText(text: string): Promise<void> {
+    await expect(this.page.getByText(text).filter({ visible: true }).last()).toBeVisible();
   }
 
   async waitForLoading(): Promise<void> {
@@ -126,6 +135,14 @@ export class Preview {
     await this.page.waitForFunction((element) => element?.dataset.testid !== 'topCard', card);
   }
 
+  /** Scrolls the list under the centre of the window. */
+  async scrollToEnd(): Promise<void> {
+    const { x, y, width, height } = await this.getBox(this.page.locator('body'));
+    await this.waitForAnimations();
+    await this.page.mouse.move(x + width / 2, y + height / 2);
+    await this.page.mouse.wheel(0, height * MAX_SCROLL_WINDOW_COUNT);
+  }
+
   async longPress(target: Locator): Promise<void> {
     await target.click({ delay: LONG_PRESS_MS });
   }
@@ -145,6 +162,31 @@ export class Preview {
 
   getDeviceAssets(): Promise<AssetMetadata[]> {
     return this.page.evaluate(() => window.preview.photoLibrary.device.getAssets());
+  }
+
+  /** Later calls of the library's operation never settle. */
+  async holdOperation(name: OperationName): Promise<void> {
+    await this.page.evaluate(
+      (key) => void window.preview.photoLibrary.operations[key].hold(),
+      name,
+    );
+  }
+
+  /** Later calls of the library's operation reject. */
+  async failOperation(name: OperationName): Promise<void> {
+    await this.page.evaluate(
+      (key) => window.preview.photoLibrary.operations[key].setFailing(true),
+      name,
+    );
+  }
+
+  /** Changes the access as the system settings do, while the app is in the background. */
+  async changePermission(status: PermissionStatus): Promise<void> {
+    await this.page.evaluate(
+      (newStatus) => window.preview.photoLibrary.device.setPermissionStatus(newStatus),
+      status,
+    );
+    await this.returnToForeground();
   }
 
   /** Sends the app to the background and back. */

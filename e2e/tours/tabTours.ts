@@ -4,59 +4,6 @@ import { openWithHistory } from '../support/seedHistory';
 import type { Tour } from './Tour';
 
 export const TAB_TOURS: Record<string, Tour> = {
-  async home(preview, capture) {
-    const { t, page } = preview;
-    await openWithHistory(preview);
-    await capture('home');
-    await preview.getByLabel('button', t('category.screenshot')).scrollIntoViewIfNeeded();
-    await capture('home-bottom');
-    await preview.press(t('stats.title'));
-    await capture('stats');
-    await preview.goBack();
-    await preview.press(t('timeline.title'));
-    await capture('timeline');
-    await preview.goBack();
-    await preview.press(t('home.seeAll'));
-    await capture('saved-decks');
-    await preview.press(t('savedDecks.options'));
-    await capture('deck-options-dialog');
-    await preview.press(t('savedDecks.rename'));
-    await capture('deck-rename-dialog');
-    await preview.press(t('common.cancel'));
-    await preview.press(t('savedDecks.options'));
-    await preview.press(t('savedDecks.delete'));
-    await capture('deck-delete-dialog');
-    await preview.press(t('common.cancel'));
-    await page.getByRole('button', { name: t('albums.missing') }).click();
-    await capture('swipe-album-missing');
-  },
-
-  async builder(preview, capture) {
-    const { t, page } = preview;
-    await openWithHistory(preview);
-    await preview.press(t('builder.title'));
-    await capture('builder');
-    await preview.press(t('builder.range'), 'radio');
-    await preview.press(t('builder.year'), 'radio');
-    await capture('builder-year');
-    await preview.press('2005', 'radio');
-    await capture('builder-no-match');
-    await preview.press(t('builder.birthdayMonth'), 'radio');
-    await capture('builder-month');
-    await preview.press(t('builder.customDates'), 'radio');
-    await preview.getByLabel('button', t('builder.from')).scrollIntoViewIfNeeded();
-    await capture('builder-custom-dates');
-    await preview.press(t('builder.album'), 'radio');
-    await capture('builder-categories');
-    await page.mouse.wheel(0, 2000);
-    await capture('builder-albums');
-    await preview.press(t('category.screenshot'));
-    await page.getByRole('textbox').fill('Receipts 🧾');
-    await capture('builder-category-picked');
-    await preview.goBack();
-    await capture('builder-discard-dialog');
-  },
-
   async review(preview, capture) {
     const { t, page } = preview;
     await openWithHistory(preview);
@@ -76,14 +23,25 @@ export const TAB_TOURS: Record<string, Tour> = {
     await capture('review-warning-dialog');
     await page.getByRole('dialog').getByRole('button').first().click();
     await preview.press('Delete');
-    await expect(page.getByText(t('review.deletedRecoverably'))).toBeVisible();
+    await preview.waitForText(t('review.deletedRecoverably'));
     await capture('review-deleted-dialog');
     await preview.press(t('common.done'));
-    await page.evaluate(() => window.preview.photoLibrary.operations.deleteAssets.setFailing(true));
+    await preview.failOperation('deleteAssets');
     await preview.press(t('review.deleteAll'));
     await preview.press(t('review.deleteAnyway', { total: 1 }));
-    await expect(page.getByText(t('review.failedTitle'))).toBeVisible();
+    await preview.waitForText(t('review.failedTitle'));
     await capture('review-failure-dialog');
+  },
+
+  async permanentDeletion(preview, capture) {
+    const { t } = preview;
+    await openWithHistory(preview, 'granted,android');
+    await preview.openTab('review');
+    await capture('review-android');
+    await preview.holdOperation('getAllAssets');
+    await preview.press(t('review.deleteAll'));
+    await preview.waitForText(t('review.deleting'));
+    await capture('review-deleting-dialog');
   },
 
   async favoritesAndSettings(preview, capture) {
@@ -99,9 +57,14 @@ export const TAB_TOURS: Record<string, Tour> = {
     await preview.press(t('settings.language'));
     await capture('settings-language-dialog');
     await preview.press(t('common.cancel'));
+    await preview.press(t('settings.appearance'));
+    await capture('settings-appearance-dialog');
+    await preview.press(t('common.cancel'));
     await preview.press(t('settings.reset'));
     await capture('settings-reset-dialog');
-    await preview.press(t('common.cancel'));
+    await preview.press(t('settings.resetConfirm'));
+    await capture('settings-reset-toast');
+    await expect(page.getByRole('alert')).toBeHidden();
     await preview.press(t('exclusions.title'));
     await capture('exclusions-empty');
     await preview.press(t('exclusions.addRange'));
