@@ -1,6 +1,8 @@
 import type { Asset } from './asset';
 import type { AssetIndex } from './AssetIndex';
+import { splitIntoChunks } from './chunk';
 import { findCover } from './cover';
+import { getMonthRange, type IsoDate } from './dateRange';
 import type { DecisionShards } from './decisionShards';
 import type { RemainingAssets } from './RemainingAssets';
 
@@ -29,6 +31,19 @@ function createEmptyYear(year: number): TimelineYear {
     cover: undefined,
   }));
   return { year, months, assetCount: 0, swipedCount: 0 };
+}
+
+/** Leaves out the rows that lie wholly in the future, unless a wrong clock has dated an asset there. */
+export function getMonthRows(
+  { year, months }: TimelineYear,
+  columnCount: number,
+  today: IsoDate,
+): TimelineMonth[][] {
+  return splitIntoChunks(months, columnCount).filter((row) =>
+    row.some(
+      ({ month, assetCount }) => assetCount > 0 || getMonthRange(year, month).rangeStart <= today,
+    ),
+  );
 }
 
 /** The years that have assets, newest first. `unswipedAssets` tracks `index.assets`. */

@@ -10,20 +10,26 @@ import { LibraryBanners } from '../../components/LibraryBanners';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../design/layout';
-import { splitIntoChunks } from '../../domain/chunk';
-import type { TimelineYear } from '../../domain/timeline';
+import type { IsoDate } from '../../domain/dateRange';
+import { getMonthRows, type TimelineYear } from '../../domain/timeline';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useToday } from '../../hooks/useToday';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectTimeline } from '../../store/decks/overviewSelectors';
 import { MonthTile } from './MonthTile';
 
-function YearSection({ timelineYear }: { timelineYear: TimelineYear }): ReactNode {
+interface YearSectionProps {
+  timelineYear: TimelineYear;
+  today: IsoDate;
+}
+
+function YearSection({ timelineYear, today }: YearSectionProps): ReactNode {
   const { t } = useLocalization();
   const columnCount = useIsNarrow() ? 3 : 4;
-  const { year, months, assetCount, swipedCount } = timelineYear;
+  const { year, assetCount, swipedCount } = timelineYear;
   return (
     <View style={styles.year}>
       <View style={styles.yearHeader}>
@@ -34,7 +40,7 @@ function YearSection({ timelineYear }: { timelineYear: TimelineYear }): ReactNod
           {t('timeline.progress', { swipedTotal: swipedCount, total: assetCount })}
         </AppText>
       </View>
-      {splitIntoChunks(months, columnCount).map((row, rowIndex) => (
+      {getMonthRows(timelineYear, columnCount, today).map((row, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {row.map((timelineMonth) => (
             <View key={timelineMonth.month} style={styles.cell}>
@@ -51,6 +57,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
   const { t } = useLocalization();
   const years = useFocusedSelector(selectTimeline);
   const paddingBottom = useBottomPadding();
+  const today = useToday();
 
   function renderBody(): ReactNode {
     if (!years) return <IndexPlaceholder />;
@@ -71,7 +78,7 @@ export function TimelineScreen({ navigation }: ScreenProps<'Timeline'>): ReactNo
       <FlashList
         data={years}
         keyExtractor={({ year }) => String(year)}
-        renderItem={({ item }) => <YearSection timelineYear={item} />}
+        renderItem={({ item }) => <YearSection timelineYear={item} today={today} />}
         ListHeaderComponent={LibraryBanners}
         contentContainerStyle={{ paddingBottom }}
       />

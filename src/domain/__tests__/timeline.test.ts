@@ -7,7 +7,7 @@ import {
 import type { Decision } from '../decision';
 import { applyDecisionChanges, createEmptyShards } from '../decisionShards';
 import { RemainingAssets } from '../RemainingAssets';
-import { buildTimeline } from '../timeline';
+import { buildTimeline, getMonthRows } from '../timeline';
 
 async function buildTimelineOfDates(dates: string[]) {
   const index = await createIndex(dates.map((date) => createMetadataAt(`${date}T12:00`)));
@@ -34,6 +34,39 @@ it('gives a year twelve months, empty ones included', async () => {
   expect(year?.months.map(({ assetCount }) => assetCount)).toEqual([
     0, 2, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1,
   ]);
+});
+
+describe('getMonthRows', () => {
+  it.each([
+    {
+      name: 'all rows of a past year',
+      date: '2019-01-05',
+      today: '2020-01-10',
+      expectedRowCount: 3,
+    },
+    {
+      name: 'no row that has not begun',
+      date: '2020-01-05',
+      today: '2020-04-30',
+      expectedRowCount: 1,
+    },
+    {
+      name: 'a row from its first day',
+      date: '2020-01-05',
+      today: '2020-05-01',
+      expectedRowCount: 2,
+    },
+    {
+      name: 'a future row with an asset',
+      date: '2020-05-01',
+      today: '2020-04-30',
+      expectedRowCount: 2,
+    },
+  ])('returns $name', async ({ date, today, expectedRowCount }) => {
+    const years = await buildTimelineOfDates([date]);
+
+    expect(years.flatMap((year) => getMonthRows(year, 4, today))).toHaveLength(expectedRowCount);
+  });
 });
 
 it('counts kept and pending assets as progress, and rescued ones not', async () => {
