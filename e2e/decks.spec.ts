@@ -3,6 +3,8 @@ import { expect } from '@playwright/test';
 import { openWithHistory } from './support/seedHistory';
 import { test } from './support/test';
 
+const KEYBOARD_HEIGHT = 336;
+
 test.beforeEach(({ preview }) => openWithHistory(preview));
 
 test('a named album deck resumes from Home after a reload', async ({ preview, page }) => {
@@ -16,6 +18,19 @@ test('a named album deck resumes from Home after a reload', async ({ preview, pa
   await preview.press('Beach days');
 
   await expect(page.getByText(/^2 of /)).toBeVisible();
+});
+
+test('the name field stays in view when the keyboard shortens the screen', async ({
+  preview,
+  page,
+}) => {
+  await preview.press('Custom Deck');
+  await preview.press('Date range', 'radio');
+  await preview.press('Birthday month', 'radio');
+  await page.getByRole('textbox').click();
+  await page.setViewportSize({ width: 390, height: 844 - KEYBOARD_HEIGHT });
+
+  await expect(page.getByRole('textbox')).toBeInViewport({ ratio: 1 });
 });
 
 test('a year without photos disables "Start"', async ({ preview, page }) => {

@@ -49,8 +49,11 @@ export function App({ services }: { services: Services }): ReactNode {
             <StartupGate>
               <ErrorBoundary FallbackComponent={RecoveryScreen}>
                 <RootNavigator />
-                <FavoritePromptDialog />
-                <Toast />
+                {/* Both appear over Swipe and the full view, which are dark in either theme. */}
+                <ColorSchemeContext value="dark">
+                  <FavoritePromptDialog />
+                  <Toast />
+                </ColorSchemeContext>
               </ErrorBoundary>
             </StartupGate>
           </SettingsProvider>

@@ -9,6 +9,8 @@ import { selectAlbumCover } from '../store/albums/albumSelectors';
 import { Row } from './Row';
 import { Thumbnail } from './Thumbnail';
 
+export const ALBUM_COVER_SIZE = 52;
+
 interface AlbumRowProps {
   album: AlbumFilter;
   actionLabel?: string;
@@ -39,5 +41,5 @@ export function AlbumRow({ album, actionLabel, onPress }: AlbumRowProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  cover: { width: 52, height: 52 },
+  cover: { width: ALBUM_COVER_SIZE, height: ALBUM_COVER_SIZE },
 });

@@ -5,6 +5,7 @@ import { useAppDispatch } from '../hooks/useStore';
 import { getDeckName, getFilterName } from '../i18n/labels';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { deckDeleted, deckRenamed } from '../store/decks/decksSlice';
+import { ActionList } from './ActionList';
 import type { ButtonProps } from './Button';
 import { Dialog } from './Dialog';
 import { TextField } from './TextField';
@@ -23,11 +24,6 @@ export function DeckOptionsDialog({ deck, onClose }: DeckOptionsDialogProps): Re
 
   const deckName = getDeckName(deck, t, formatter);
   const cancel: ButtonProps = { label: t('common.cancel'), variant: 'secondary', onPress: onClose };
-  const deleteAction = {
-    label: t('savedDecks.delete'),
-    variant: 'destructive',
-    icon: 'trash',
-  } as const;
 
   function renameDeck(): void {
     dispatch(deckRenamed({ deckId: deck.id, name }));
@@ -42,20 +38,19 @@ export function DeckOptionsDialog({ deck, onClose }: DeckOptionsDialogProps): Re
   switch (step) {
     case 'menu':
       return (
-        <Dialog
-          title={deckName}
-          onClose={onClose}
-          actions={[
-            {
-              label: t('savedDecks.rename'),
-              variant: 'secondary',
-              icon: 'pencil',
-              onPress: () => setStep('rename'),
-            },
-            { ...deleteAction, onPress: () => setStep('delete') },
-            { ...cancel, variant: 'link' },
-          ]}
-        />
+        <Dialog title={deckName} onClose={onClose} actions={[cancel]}>
+          <ActionList
+            actions={[
+              { label: t('savedDecks.rename'), icon: 'pencil', onPress: () => setStep('rename') },
+              {
+                label: t('savedDecks.delete'),
+                icon: 'trash',
+                isDestructive: true,
+                onPress: () => setStep('delete'),
+              },
+            ]}
+          />
+        </Dialog>
       );
     case 'rename':
       return (
@@ -81,7 +76,10 @@ export function DeckOptionsDialog({ deck, onClose }: DeckOptionsDialogProps): Re
           title={t('savedDecks.deleteTitle', { name: deckName })}
           message={t('savedDecks.deleteText')}
           onClose={onClose}
-          actions={[{ ...deleteAction, onPress: deleteDeck }, cancel]}
+          actions={[
+            { label: t('savedDecks.delete'), variant: 'destructive', onPress: deleteDeck },
+            cancel,
+          ]}
         />
       );
   }

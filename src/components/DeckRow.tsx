@@ -6,6 +6,7 @@ import { spacing } from '../design/layout';
 import { getDeckTotal, type Deck } from '../domain/deck';
 import { useAlbumError } from '../hooks/useAlbum';
 import { useFocusedSelector } from '../hooks/useFocusedSelector';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { getDeckName, joinLabels } from '../i18n/labels';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { selectDeckCover, selectRemainingCount } from '../store/decks/deckSelectors';
@@ -23,6 +24,7 @@ interface DeckRowProps {
 export function DeckRow({ deck, onShowOptions }: DeckRowProps): ReactNode {
   const { t, formatter } = useLocalization();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const albumError = useAlbumError(deck.filter);
   const cover = useFocusedSelector((state) => selectDeckCover(state, deck.filter));
   const remainingCount = useFocusedSelector((state) => selectRemainingCount(state, deck));
@@ -61,8 +63,8 @@ export function DeckRow({ deck, onShowOptions }: DeckRowProps): ReactNode {
     >
       <Thumbnail asset={cover} placeholderIcon="albums-outline" style={styles.cover} />
       <View style={styles.body}>
-        <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={3}>
+        <View style={!isNarrow && styles.titleLine}>
+          <AppText variant="bodyStrong" numberOfLines={isNarrow ? 3 : 2}>
             {name}
           </AppText>
           {progress && (
@@ -84,7 +86,6 @@ const styles = StyleSheet.create({
   titleLine: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.small,
   },

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ColorName } from '../design/colors';
-import { radius, shadows, spacing } from '../design/layout';
-import { createThemedStyles, useColor } from '../design/theme';
+import { spacing } from '../design/layout';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Icon, type IconName } from './Icon';
-import { ThumbnailStack } from './ThumbnailStack';
+import { EmptyArtwork } from './EmptyArtwork';
+import type { IconName } from './Icon';
 
 interface EmptyStateProps {
-  icon: IconName;
+  /** Undefined leaves out the artwork, where it would push the action off the screen. */
+  icon: IconName | undefined;
   iconColor?: ColorName;
   title: string;
   message: string;
@@ -20,22 +20,14 @@ interface EmptyStateProps {
 /** Fills the rest of a screen that has nothing to show, or that has failed. */
 export function EmptyState({
   icon,
-  iconColor = 'accent',
+  iconColor,
   title,
   message,
   action,
 }: EmptyStateProps): ReactNode {
-  const styles = useStyles();
-  const { height } = useWindowDimensions();
-  const backgroundColor = useColor(iconColor);
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <View style={styles.artwork}>
-        <ThumbnailStack width={Math.min(height * 0.26, 220)} />
-        <View style={[styles.badge, { backgroundColor }]}>
-          <Icon name={icon} color="onFill" size={24} />
-        </View>
-      </View>
+      {icon && <EmptyArtwork icon={icon} iconColor={iconColor} />}
       <AppText role="heading" variant="section" isCentered isConstrained>
         {title}
       </AppText>
@@ -47,26 +39,14 @@ export function EmptyState({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.small,
     paddingHorizontal: spacing.huge,
-    paddingVertical: spacing.extraLarge,
-  },
-  artwork: { alignItems: 'center', marginBottom: spacing.small },
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 56,
-    height: 56,
-    marginTop: -44,
-    borderRadius: radius.pill,
-    borderWidth: 4,
-    borderColor: colors.background,
-    boxShadow: shadows.print,
+    paddingVertical: spacing.large,
   },
   action: { marginTop: spacing.medium, paddingHorizontal: spacing.huge },
-}));
+});

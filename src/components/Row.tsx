@@ -4,6 +4,7 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 import type { ColorName } from '../design/colors';
 import { spacing } from '../design/layout';
 import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { joinLabels } from '../i18n/labels';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -17,7 +18,7 @@ interface RowProps extends Pick<PressableProps, 'onPress' | 'role' | 'aria-check
   leading?: ReactNode;
   /** Text that names the row's action, in place of the chevron. */
   actionLabel?: string;
-  /** Replaces the chevron. */
+  /** Replaces the chevron; null removes it. */
   trailing?: ReactNode;
   isCompact?: boolean;
 }
@@ -28,13 +29,14 @@ export function Row({
   titleColor,
   leading,
   actionLabel,
-  trailing,
+  trailing = <Icon name="chevron-forward" color="textMuted" size={18} />,
   isCompact = false,
   ...touchableProps
 }: RowProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const isActionBelow = useIsNarrow();
   const action = actionLabel && (
-    <AppText variant="detailStrong" color="accent" style={!hasLargeText && styles.trailingAction}>
+    <AppText variant="detailStrong" color="accent" style={!isActionBelow && styles.trailingAction}>
       {actionLabel}
     </AppText>
   );
@@ -55,11 +57,9 @@ export function Row({
             {subtitle}
           </AppText>
         )}
-        {hasLargeText && action}
+        {isActionBelow && action}
       </View>
-      {actionLabel
-        ? !hasLargeText && action
-        : (trailing ?? <Icon name="chevron-forward" color="textMuted" size={18} />)}
+      {actionLabel ? !isActionBelow && action : trailing}
     </Touchable>
   );
 }

@@ -32,5 +32,5 @@ export function Skeleton({ style }: { style: StyleProp<ViewStyle> }): ReactNode 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  skeleton: { borderRadius: 8, backgroundColor: colors.surfaceRaised },
+  skeleton: { borderRadius: 8, backgroundColor: colors.border },
 }));

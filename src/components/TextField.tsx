@@ -1,5 +1,5 @@
-import { use, type ReactNode } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useState, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { applyAlpha } from '../design/colors';
 import { radius, spacing } from '../design/layout';
@@ -7,13 +7,15 @@ import { ColorSchemeContext, createThemedStyles, useColors } from '../design/the
 import { MAX_FONT_SCALE, typography } from '../design/typography';
 import { LabeledSection } from './LabeledSection';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'style'> {
   label: string;
+  ref?: Ref<TextInputInstance>;
 }
 
 export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <LabeledSection label={label}>
       <TextInput
@@ -25,7 +27,9 @@ export function TextField({ label, ...inputProps }: TextFieldProps): ReactNode {
         cursorColor={colors.accent}
         selectionHandleColor={colors.accent}
         maxFontSizeMultiplier={MAX_FONT_SCALE.default}
-        style={styles.input}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={[styles.input, isFocused && styles.focusedInput]}
         {...inputProps}
       />
     </LabeledSection>
@@ -37,10 +41,11 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 52,
     paddingHorizontal: spacing.large,
     borderRadius: radius.control,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderColor: colors.border,
     backgroundColor: colors.surface,
     color: colors.text,
     fontSize: typography.body.fontSize,
   },
+  focusedInput: { borderColor: colors.accent },
 }));

@@ -20,9 +20,6 @@ export const radius = {
 
 export const MIN_TOUCH_SIZE = 44;
 
-/** Below this height, artwork shrinks so that a screen's text and actions fit. */
-export const COMPACT_WINDOW_HEIGHT = 700;
-
 export const shadows = {
   print: '0 6px 18px rgba(0, 0, 0, 0.35)',
   floating: '0 6px 24px rgba(0, 0, 0, 0.22)',

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
@@ -107,8 +108,11 @@ export class Formatter {
 
   formatRangeBounds({ rangeStart, rangeEnd }: DateRange): string {
     if (rangeStart === rangeEnd) return this.formatDate(rangeStart);
-    return [rangeStart, rangeEnd]
-      .map((date) => preventLineBreaks(this.formatDate(date, 'short')))
+    const startPatternName = isSameYear(parseISO(rangeStart), parseISO(rangeEnd))
+      ? 'dayAndShortMonth'
+      : 'short';
+    return [this.formatDate(rangeStart, startPatternName), this.formatDate(rangeEnd, 'short')]
+      .map(preventLineBreaks)
       .join(' – ');
   }
 

@@ -20,6 +20,7 @@ interface ViewerDetailsProps {
 export function ViewerDetails({ asset, onPrevious, onNext }: ViewerDetailsProps): ReactNode {
   const { t, formatter } = useLocalization();
   const { filename, width, height, mediaType, durationMs, estimatedBytes } = asset;
+  const title = joinDetails([filename, mediaType === 'video' && formatDuration(durationMs)]);
   return (
     <View style={styles.row}>
       <IconButton
@@ -29,15 +30,14 @@ export function ViewerDetails({ asset, onPrevious, onNext }: ViewerDetailsProps)
         onPress={() => onPrevious?.()}
       />
       <View style={styles.details}>
-        {filename && (
+        {title && (
           <AppText variant="detailStrong" isConstrained numberOfLines={1} ellipsizeMode="middle">
-            {filename}
+            {title}
           </AppText>
         )}
         <AppText variant="caption" color="textMuted" isCentered isConstrained>
           {joinDetails([
             width > 0 && `${width} × ${height}`,
-            mediaType === 'video' && formatDuration(durationMs),
             formatter.formatSizeEstimate(estimatedBytes),
           ])}
         </AppText>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
-import { Skeleton } from '../../components/Skeleton';
+import { RowSkeleton } from '../../components/RowSkeleton';
 import { Thumbnail } from '../../components/Thumbnail';
 import { spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
@@ -14,6 +14,8 @@ import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectPreviewCards, selectRemainingSummary } from '../../store/decks/deckSelectors';
+
+const THUMBNAIL_SIZE = 44;
 
 function MatchPreview({ query }: { query: DeckQuery }): ReactNode {
   const styles = useStyles();
@@ -28,7 +30,7 @@ function MatchPreview({ query }: { query: DeckQuery }): ReactNode {
         {t(`albums.${albumError}`)}
       </AppText>
     );
-  if (!summary) return <Skeleton style={styles.skeleton} />;
+  if (!summary) return <RowSkeleton thumbnailSize={THUMBNAIL_SIZE} />;
 
   const { count, estimatedBytes } = summary;
   const { filter } = query;
@@ -99,10 +101,14 @@ export function BuilderFooter({ query, onStart }: BuilderFooterProps): ReactNode
 
 const useStyles = createThemedStyles((colors) => ({
   preview: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  skeleton: { flex: 1, height: 44 },
   thumbnails: { flexDirection: 'row' },
   hidden: { display: 'none' },
-  thumbnail: { width: 44, height: 44, borderWidth: 2, borderColor: colors.background },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderWidth: 2,
+    borderColor: colors.background,
+  },
   overlappingThumbnail: { marginLeft: -20 },
   texts: { flex: 1 },
 }));

@@ -6,10 +6,13 @@ import { LabeledSection } from '../../components/LabeledSection';
 import { LibraryBanners } from '../../components/LibraryBanners';
 import { radius, spacing } from '../../design/layout';
 import type { AlbumFilter, Category, CategoryFilter } from '../../domain/deckFilter';
+import { useAlbumList } from '../../hooks/useAlbumList';
 import { useCapabilities } from '../../hooks/useServices';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
+import { AlbumListNotice } from './AlbumListNotice';
 import { Chip } from './Chip';
+import { ChipScroller } from './ChipScroller';
 import { useCategoryCountLabel } from './useCategoryCountLabel';
 
 const CATEGORIES: readonly Category[] = [
@@ -51,12 +54,14 @@ interface CollectionPickerProps {
 export function CollectionPicker({ header, onSelect }: CollectionPickerProps): ReactNode {
   const { t } = useLocalization();
   const { reportsLivePhotos } = useCapabilities();
+  const albumList = useAlbumList();
   const filters = CATEGORIES.filter(
     (category) => category !== 'livePhoto' || reportsLivePhotos,
   ).map((category): CategoryFilter => ({ type: 'category', category }));
 
   return (
     <AlbumList
+      result={albumList}
       onSelect={onSelect}
       bottomPadding={spacing.medium}
       header={
@@ -65,7 +70,7 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
           <View style={styles.header}>
             {header}
             <LabeledSection label={t('builder.categories')}>
-              <View style={styles.chips}>
+              <ChipScroller>
                 {filters.map((filter) => (
                   <CategoryChip
                     key={filter.category}
@@ -73,10 +78,11 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
                     onPress={() => onSelect(filter)}
                   />
                 ))}
-              </View>
+              </ChipScroller>
             </LabeledSection>
             <LabeledSection label={t('albums.title')} />
           </View>
+          {albumList && <AlbumListNotice status={albumList.status} />}
         </>
       }
     />
@@ -84,7 +90,6 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  chip: { flexGrow: 1, borderRadius: radius.control },
+  chip: { minWidth: 96, borderRadius: radius.control },
   header: { gap: spacing.large, paddingHorizontal: spacing.screen, paddingBottom: spacing.small },
 });

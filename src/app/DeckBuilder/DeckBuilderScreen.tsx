@@ -1,5 +1,5 @@
-import { useMemo, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View, type TextInputInstance } from 'react-native';
 
 import { BackButton } from '../../components/BackButton';
 import { LibraryBanners } from '../../components/LibraryBanners';
@@ -22,6 +22,7 @@ import { BuilderFooter } from './BuilderFooter';
 import { CollectionPicker } from './CollectionPicker';
 import { DeckTypePicker } from './DeckTypePicker';
 import { DiscardGuard } from './DiscardGuard';
+import { FormScrollView } from './FormScrollView';
 import { PeriodPicker } from './PeriodPicker';
 import { SelectedCollection } from './SelectedCollection';
 
@@ -32,6 +33,7 @@ export function DeckBuilderScreen({ navigation }: ScreenProps<'DeckBuilder'>): R
   const [draft, setDraft] = useState(() => createDeckDraft(today));
   const [name, setName] = useState('');
   const [includeSwiped, setIncludeSwiped] = useState(false);
+  const nameInputRef = useRef<TextInputInstance>(null);
 
   // The count is cached by the filter's identity, so typing a name must not create a new one.
   const query = useMemo(() => {
@@ -52,7 +54,7 @@ export function DeckBuilderScreen({ navigation }: ScreenProps<'DeckBuilder'>): R
       <Screen>
         <ScreenHeader leading={<BackButton />} title={t('builder.title')} />
         {query ? (
-          <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="interactive">
+          <FormScrollView inputRef={nameInputRef}>
             <LibraryBanners />
             <View style={styles.form}>
               {typePicker}
@@ -69,6 +71,7 @@ export function DeckBuilderScreen({ navigation }: ScreenProps<'DeckBuilder'>): R
                 />
               )}
               <TextField
+                ref={nameInputRef}
                 label={t('builder.name')}
                 placeholder={getFilterName(query.filter, t, formatter)}
                 value={name}
@@ -82,7 +85,7 @@ export function DeckBuilderScreen({ navigation }: ScreenProps<'DeckBuilder'>): R
                 />
               </RowGroup>
             </View>
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <CollectionPicker
             header={typePicker}

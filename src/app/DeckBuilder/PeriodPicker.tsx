@@ -1,15 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { DateRangeFields } from '../../components/DateRangeFields';
 import { LabeledSection } from '../../components/LabeledSection';
 import { radius, spacing } from '../../design/layout';
 import { PERIOD_PRESETS, type PeriodDraft } from '../../domain/deckDraft';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { Chip } from './Chip';
+import { ChipScroller } from './ChipScroller';
 import { YearPicker } from './YearPicker';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
+
+function WrappedChips(props: ViewProps): ReactNode {
+  return <View style={styles.chips} {...props} />;
+}
 
 interface PeriodPickerProps {
   period: PeriodDraft;
@@ -18,13 +24,11 @@ interface PeriodPickerProps {
 
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode {
   const { t, formatter } = useLocalization();
+  // On a short phone, wrapped presets would push the chosen preset's picker out of view.
+  const PresetGroup = useIsCompact() ? ChipScroller : WrappedChips;
   return (
     <LabeledSection label={t('builder.period')}>
-      <View
-        role="radiogroup"
-        aria-label={t('builder.period')}
-        style={[styles.chips, styles.presets]}
-      >
+      <PresetGroup role="radiogroup" aria-label={t('builder.period')}>
         {PERIOD_PRESETS.map((preset) => (
           <Chip
             key={preset}
@@ -33,12 +37,12 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
             onPress={() => onChange({ ...period, preset })}
           />
         ))}
-      </View>
+      </PresetGroup>
       {period.preset === 'year' && (
         <YearPicker value={period.year} onChange={(year) => onChange({ ...period, year })} />
       )}
       {period.preset === 'birthdayMonth' && (
-        <View role="radiogroup" aria-label={t('builder.birthdayMonth')} style={styles.chips}>
+        <WrappedChips role="radiogroup" aria-label={t('builder.birthdayMonth')}>
           {MONTHS.map((monthOfYear) => (
             <Chip
               key={monthOfYear}
@@ -49,7 +53,7 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
               style={styles.month}
             />
           ))}
-        </View>
+        </WrappedChips>
       )}
       {period.preset === 'customDates' && (
         <DateRangeFields
@@ -63,6 +67,5 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
-  presets: { marginBottom: spacing.tiny },
   month: { flexGrow: 1, flexBasis: '21%', paddingHorizontal: 0, borderRadius: radius.thumbnail },
 });

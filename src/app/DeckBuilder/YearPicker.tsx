@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { radius, spacing } from '../../design/layout';
+import { radius } from '../../design/layout';
 import { getSelectableYears } from '../../domain/dateRange';
 import { useAppSelector } from '../../hooks/useStore';
 import { useToday } from '../../hooks/useToday';
@@ -10,6 +10,7 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectAssetCountsByYear } from '../../store/decks/overviewSelectors';
 import { selectOldestYear } from '../../store/library/librarySelectors';
 import { Chip } from './Chip';
+import { ChipScroller } from './ChipScroller';
 
 interface YearPickerProps {
   value: number;
@@ -22,15 +23,7 @@ export function YearPicker({ value, onChange }: YearPickerProps): ReactNode {
   const countsByYear = useAppSelector(selectAssetCountsByYear);
 
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      role="radiogroup"
-      aria-label={t('builder.year')}
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.years}
-    >
+    <ChipScroller role="radiogroup" aria-label={t('builder.year')}>
       {years.map((year) => {
         const count = countsByYear && (countsByYear.get(year) ?? 0);
         return (
@@ -49,12 +42,10 @@ export function YearPicker({ value, onChange }: YearPickerProps): ReactNode {
           />
         );
       })}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -spacing.screen },
-  years: { gap: spacing.small, paddingHorizontal: spacing.screen },
   year: { minWidth: 76, borderRadius: radius.control },
 });

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { AlbumList } from '../../components/AlbumList';
+import { AlbumUnavailable } from '../../components/AlbumUnavailable';
 import { BackButton } from '../../components/BackButton';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import type { AlbumFilter } from '../../domain/deckFilter';
+import { useAlbumList } from '../../hooks/useAlbumList';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -17,6 +19,7 @@ export function ExclusionAlbumPickerScreen({
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
   const bottomPadding = useBottomPadding();
+  const albumList = useAlbumList();
 
   function handleSelect(album: AlbumFilter): void {
     void dispatch(excludeAlbum(album));
@@ -26,7 +29,11 @@ export function ExclusionAlbumPickerScreen({
   return (
     <Screen>
       <ScreenHeader leading={<BackButton />} title={t('exclusions.addAlbum')} />
-      <AlbumList bottomPadding={bottomPadding} onSelect={handleSelect} />
+      {albumList && albumList.status !== 'ready' ? (
+        <AlbumUnavailable reason={albumList.status} />
+      ) : (
+        <AlbumList result={albumList} bottomPadding={bottomPadding} onSelect={handleSelect} />
+      )}
     </Screen>
   );
 }

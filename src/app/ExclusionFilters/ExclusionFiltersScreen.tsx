@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BackButton } from '../../components/BackButton';
+import { EmptyArtwork } from '../../components/EmptyArtwork';
 import { IconTile } from '../../components/IconTile';
 import { LabeledSection } from '../../components/LabeledSection';
 import { Row } from '../../components/Row';
@@ -44,14 +45,25 @@ export function ExclusionFiltersScreen({ navigation }: ScreenProps<'ExclusionFil
   const filters = useAppSelector(selectExclusionFilters);
   const paddingBottom = useBottomPadding();
   const [isAddingRange, setIsAddingRange] = useState(false);
+  const isEmpty = filters.length === 0 && !isAddingRange;
 
   return (
     <Screen>
       <ScreenHeader leading={<BackButton />} title={t('exclusions.title')} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <AppText variant="detail" color="textMuted">
-          {t('exclusions.explanation')}
-        </AppText>
+        <View style={styles.introduction}>
+          {isEmpty && (
+            <>
+              <EmptyArtwork icon="eye-off" />
+              <AppText role="heading" variant="section" isCentered isConstrained>
+                {t('exclusions.none')}
+              </AppText>
+            </>
+          )}
+          <AppText variant="detail" color="textMuted" isCentered={isEmpty}>
+            {t('exclusions.explanation')}
+          </AppText>
+        </View>
         {isAddingRange ? (
           <RangeExclusionForm onClose={() => setIsAddingRange(false)} />
         ) : (
@@ -84,4 +96,5 @@ export function ExclusionFiltersScreen({ navigation }: ScreenProps<'ExclusionFil
 
 const styles = StyleSheet.create({
   content: { gap: spacing.screen, paddingHorizontal: spacing.screen },
+  introduction: { gap: spacing.small, paddingTop: spacing.tiny },
 });

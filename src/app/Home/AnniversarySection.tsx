@@ -15,7 +15,7 @@ import { joinDetails, joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectAnniversary } from '../../store/decks/overviewSelectors';
 
-const COVER_HEIGHT = 116;
+const SKELETON_COUNT = 4;
 
 export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
   const { t, formatter } = useLocalization();
@@ -26,7 +26,13 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
     return (
       <View>
         <SectionHeader title={t('deckName.day')} />
-        <Skeleton style={styles.skeleton} />
+        <View style={[styles.scroller, styles.covers, styles.skeletons]}>
+          {Array.from({ length: SKELETON_COUNT }, (_, index) => (
+            <View key={index} aria-hidden={index > 0}>
+              <Skeleton style={styles.cover} />
+            </View>
+          ))}
+        </View>
       </View>
     );
   }
@@ -79,9 +85,9 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  skeleton: { height: COVER_HEIGHT, borderRadius: radius.control },
+  skeletons: { flexDirection: 'row', overflow: 'hidden' },
   scroller: { marginHorizontal: -spacing.screen },
   covers: { gap: spacing.small, paddingHorizontal: spacing.screen },
-  cover: { width: 100, height: COVER_HEIGHT, borderRadius: radius.control },
+  cover: { width: 100, height: 116, borderRadius: radius.control },
   badge: { position: 'absolute', left: 6, bottom: 6 },
 });

@@ -34,7 +34,7 @@ function StorageRow({ icon, filter }: StorageRowProps): ReactNode {
     if (!summary) return t('common.loading');
     if (summary.count === 0) return t('home.nothingLeft');
     return joinDetails([
-      t('home.stillToSee', { total: summary.count }),
+      t('home.remainingCount', { total: summary.count }),
       formatter.formatSizeEstimate(summary.estimatedBytes),
     ]);
   }

@@ -6,8 +6,9 @@ import { Button } from '../../components/Button';
 import { IconTile } from '../../components/IconTile';
 import { Screen } from '../../components/Screen';
 import { ThumbnailStack } from '../../components/ThumbnailStack';
-import { COMPACT_WINDOW_HEIGHT, spacing } from '../../design/layout';
+import { spacing } from '../../design/layout';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectPermissionStatus } from '../../store/library/librarySelectors';
@@ -26,7 +27,7 @@ export function PermissionScreen(): ReactNode {
   const { width, height } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
 
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompact();
   const isDenied = status === 'denied' || status === 'blocked';
   const artworkWidth = isCompact
     ? height * 0.24

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { radius, spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useCapabilities } from '../../hooks/useServices';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -21,6 +22,7 @@ export function ReviewSummary({ isSelecting, onDeleteAll }: ReviewSummaryProps):
   const styles = useStyles();
   const { t } = useLocalization();
   const { isDeletionPermanent } = useCapabilities();
+  const isNarrow = useIsNarrow();
   const { photoCount, videoCount, estimatedBytes } = useFocusedSelector(selectPendingSummary);
 
   return (
@@ -38,7 +40,7 @@ export function ReviewSummary({ isSelecting, onDeleteAll }: ReviewSummaryProps):
         <Button
           variant="destructive"
           isCompact
-          icon="trash"
+          icon={isNarrow ? undefined : 'trash'}
           label={t('review.deleteAll')}
           disabled={isSelecting}
           onPress={onDeleteAll}

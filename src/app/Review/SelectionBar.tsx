@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { spacing } from '../../design/layout';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 
 interface SelectionBarProps {
@@ -14,13 +15,14 @@ interface SelectionBarProps {
 
 export function SelectionBar({ selectedCount, onDelete, onRescue }: SelectionBarProps): ReactNode {
   const { t } = useLocalization();
+  const isNarrow = useIsNarrow();
   const disabled = selectedCount === 0;
   return (
     <BottomBar>
       <View style={styles.buttons}>
         <Button
           variant="destructiveOutline"
-          icon="trash"
+          icon={isNarrow ? undefined : 'trash'}
           label={t('review.deleteCount', { total: selectedCount })}
           disabled={disabled}
           onPress={onDelete}
@@ -28,7 +30,7 @@ export function SelectionBar({ selectedCount, onDelete, onRescue }: SelectionBar
         />
         <Button
           variant="keep"
-          icon="checkmark"
+          icon={isNarrow ? undefined : 'checkmark'}
           label={t('review.rescueCount', { total: selectedCount })}
           disabled={disabled}
           onPress={onRescue}

@@ -28,7 +28,8 @@ export function RevisitedCard(): ReactNode {
       ) : (
         <View style={styles.figures}>
           <AppText variant="monoDisplay" color="white">
-            {formatter.formatPercent(revisitedCount, total)}
+            {/* In this font, a space before the sign would be as wide as a digit. */}
+            {formatter.formatPercent(revisitedCount, total).replace(/\s/, '')}
           </AppText>
           <AppText variant="detail" color="white">
             {t('common.position', { position: revisitedCount, total })}
@@ -47,6 +48,11 @@ const styles = StyleSheet.create({
     borderRadius: radius.hero,
     overflow: 'hidden',
   },
-  skeleton: { width: 160, height: 62, backgroundColor: fixedColors.translucentWhite },
+  skeleton: {
+    width: 160,
+    height: 42,
+    marginVertical: 10,
+    backgroundColor: fixedColors.translucentWhite,
+  },
   figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
 });

@@ -16,14 +16,22 @@ interface StatTileProps {
   value: string;
 }
 
+/** Where the label needs the icon's room, the figure takes over the icon's colour. */
 export function StatTile({ icon, color, label, value }: StatTileProps): ReactNode {
   const styles = useStyles();
-  const iconSize = useIsNarrow() ? 28 : 36;
+  const isNarrow = useIsNarrow();
   return (
-    <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.tile}>
-      <IconTile icon={icon} color={color} size={iconSize} />
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.tile, isNarrow && styles.narrowTile]}
+    >
+      {!isNarrow && <IconTile icon={icon} color={color} />}
       <View style={styles.texts}>
-        <AppText variant="monoBody">{value}</AppText>
+        <AppText variant="monoBody" color={isNarrow ? color : 'text'}>
+          {value}
+        </AppText>
         <AppText variant="caption" color="textMuted">
           {label}
         </AppText>
@@ -37,11 +45,12 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.small,
-    paddingVertical: spacing.medium,
-    paddingLeft: 10,
+    gap: spacing.medium,
+    padding: spacing.medium,
+    paddingRight: spacing.tiny,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
   },
+  narrowTile: { paddingLeft: spacing.screen },
   texts: { flex: 1 },
 }));

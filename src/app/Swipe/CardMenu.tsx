@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type { ButtonProps } from '../../components/Button';
+import { ActionList, type ListAction } from '../../components/ActionList';
 import { Dialog } from '../../components/Dialog';
 import type { IconName } from '../../components/Icon';
 import type { Asset } from '../../domain/asset';
@@ -21,19 +21,19 @@ export function CardMenu({ asset, onClose }: CardMenuProps): ReactNode {
   const navigation = useNavigation();
   const { captureTime } = asset;
 
-  function createAction(label: string, icon: IconName, run: () => void): ButtonProps {
+  function createAction(label: string, icon: IconName, run: () => void): ListAction {
     const onPress = (): void => {
       onClose();
       run();
     };
-    return { label, icon, variant: 'secondary', onPress };
+    return { label, icon, onPress };
   }
 
   const sameDayActions =
     captureTime === null
       ? []
       : [
-          createAction(t('common.seeThisDay'), 'calendar-outline', () =>
+          createAction(t('common.seeThisDay'), 'calendar', () =>
             navigation.navigate('SameDayAssets', { date: toIsoDate(captureTime) }),
           ),
         ];
@@ -42,16 +42,17 @@ export function CardMenu({ asset, onClose }: CardMenuProps): ReactNode {
     <Dialog
       title={formatter.formatCaptureDate(captureTime)}
       onClose={onClose}
-      actions={[
-        createAction(t('swipe.skip'), 'play-skip-forward-outline', () =>
-          dispatch(cardSkipped(asset)),
-        ),
-        ...sameDayActions,
-        createAction(t('swipe.fullView'), 'expand-outline', () =>
-          navigation.navigate('AssetViewer', { source: { type: 'cards' }, assetId: asset.id }),
-        ),
-        { label: t('common.cancel'), variant: 'link', onPress: onClose },
-      ]}
-    />
+      actions={[{ label: t('common.cancel'), variant: 'secondary', onPress: onClose }]}
+    >
+      <ActionList
+        actions={[
+          createAction(t('swipe.skip'), 'play-skip-forward', () => dispatch(cardSkipped(asset))),
+          ...sameDayActions,
+          createAction(t('swipe.fullView'), 'expand', () =>
+            navigation.navigate('AssetViewer', { source: { type: 'cards' }, assetId: asset.id }),
+          ),
+        ]}
+      />
+    </Dialog>
   );
 }

@@ -2,12 +2,12 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { Skeleton } from '../../components/Skeleton';
-import { radius, spacing } from '../../design/layout';
+import { spacing } from '../../design/layout';
 import type { Asset } from '../../domain/asset';
 import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import type { SwipeSession } from '../../store/swipeSession/swipeSessionSlice';
 import { CardMenu } from './CardMenu';
+import { CardSkeleton } from './CardSkeleton';
 import { SwipeCard, type SwipeCardHandle } from './SwipeCard';
 import { SwipeControls } from './SwipeControls';
 import { NO_DRAG_FEEDBACK, type CardPosition } from './useCardMotion';
@@ -35,7 +35,7 @@ export function CardStack({ session, showsSize }: CardStackProps): ReactNode {
   return (
     <>
       <View style={styles.stack} onLayout={handleLayout}>
-        {!topAsset && !session?.isExhausted && <Skeleton style={styles.skeleton} />}
+        {!topAsset && !session?.isExhausted && <CardSkeleton />}
         {cards.flatMap(([position, asset]) =>
           asset ? (
             <SwipeCard
@@ -66,5 +66,4 @@ export function CardStack({ session, showsSize }: CardStackProps): ReactNode {
 
 const styles = StyleSheet.create({
   stack: { flex: 1, marginHorizontal: spacing.small },
-  skeleton: { flex: 1, borderRadius: radius.photoCard },
 });

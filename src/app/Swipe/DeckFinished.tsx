@@ -7,9 +7,10 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StatStrip } from '../../components/StatStrip';
 import { ThumbnailStack } from '../../components/ThumbnailStack';
-import { COMPACT_WINDOW_HEIGHT, spacing } from '../../design/layout';
+import { spacing } from '../../design/layout';
 import type { Deck } from '../../domain/deck';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getDeckName } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -42,7 +43,7 @@ export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishe
   );
 
   const name = getDeckName(deck, t, formatter);
-  const isCompact = height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompact();
   const skippedCount = session.skipped.length;
   const actions = [
     skippedCount > 0 && {

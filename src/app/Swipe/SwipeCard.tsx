@@ -2,6 +2,8 @@ import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
+  Easing,
+  interpolate,
   useAnimatedStyle,
   useDerivedValue,
   useReducedMotion,
@@ -24,6 +26,8 @@ import { ACTIONS_BY_DIRECTION } from './swipeActions';
 import { useCardMotion, type CardPosition, type DragFeedback } from './useCardMotion';
 
 const NEXT_CARD_SCALE = 0.95;
+const NEXT_CARD_SCRIM_OPACITY = 0.45;
+const DEPTH_TIMING = { duration: 220, easing: Easing.out(Easing.quad) };
 /** The rotation after a drag of one card width. */
 const ROTATION_DEGREES = 16;
 
@@ -65,9 +69,9 @@ export function SwipeCard(props: SwipeCardProps): ReactNode {
   });
   useImperativeHandle(ref, () => ({ commitSwipe }));
 
-  const scale = useDerivedValue(() =>
-    withTiming(position === 'next' ? NEXT_CARD_SCALE : 1, { duration: 200 }),
-  );
+  // 1 behind the top card, and 0 on top.
+  const depth = useDerivedValue(() => withTiming(position === 'next' ? 1 : 0, DEPTH_TIMING));
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: depth.get() * NEXT_CARD_SCRIM_OPACITY }));
   const motionStyle = useAnimatedStyle(() => {
     const { translationX, translationY } = offset.get();
     return {
@@ -75,7 +79,7 @@ export function SwipeCard(props: SwipeCardProps): ReactNode {
         { translateX: translationX },
         { translateY: translationY },
         { rotate: `${(translationX / cardSize.width) * rotationDegrees}deg` },
-        { scale: scale.get() },
+        { scale: interpolate(depth.get(), [0, 1], [1, NEXT_CARD_SCALE]) },
       ],
     };
   });
@@ -104,6 +108,7 @@ export function SwipeCard(props: SwipeCardProps): ReactNode {
             cardSize={cardSize}
           />
         ))}
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       </Animated.View>
     </GestureDetector>
   );
@@ -111,5 +116,6 @@ export function SwipeCard(props: SwipeCardProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   card: { borderRadius: radius.photoCard, overflow: 'hidden', backgroundColor: colors.surface },
+  scrim: { backgroundColor: colors.background, pointerEvents: 'none' },
   inactive: { pointerEvents: 'none' },
 }));

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
@@ -20,6 +20,8 @@ import type { DragFeedback } from './useCardMotion';
 
 const LARGE_BUTTON_SIZE = 60;
 const SMALL_BUTTON_SIZE = 50;
+/** In a narrower window the five labels would touch, so the icons stand alone. */
+const MIN_LABELED_WINDOW_WIDTH = 360;
 
 interface ControlProps {
   label: string;
@@ -29,12 +31,15 @@ interface ControlProps {
 }
 
 function Control({ label, disabled, onPress, children }: ControlProps): ReactNode {
+  const isLabeled = useWindowDimensions().width >= MIN_LABELED_WINDOW_WIDTH;
   return (
     <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.control}>
       <View style={styles.circleSlot}>{children}</View>
-      <AppText variant="controlLabel" color="textMuted" isCentered maxFontSizeMultiplier={1}>
-        {label}
-      </AppText>
+      {isLabeled && (
+        <AppText variant="controlLabel" color="textMuted" isCentered maxFontSizeMultiplier={1}>
+          {label}
+        </AppText>
+      )}
     </Touchable>
   );
 }

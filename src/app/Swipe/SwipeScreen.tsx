@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlbumUnavailable } from '../../components/AlbumUnavailable';
 import { DarkScreen } from '../../components/DarkScreen';
 import { ReadErrorState } from '../../components/ReadErrorState';
 import { useAlbumError } from '../../hooks/useAlbum';
@@ -11,7 +12,6 @@ import { repeatDeck } from '../../store/decks/deckThunks';
 import { selectHasFirstReadFailed } from '../../store/library/librarySelectors';
 import { selectSwipeSession } from '../../store/swipeSession/swipeSessionSelectors';
 import { openSwipeSession } from '../../store/swipeSession/swipeThunks';
-import { AlbumUnavailable } from './AlbumUnavailable';
 import { CardStack } from './CardStack';
 import { DeckFinished } from './DeckFinished';
 import { GestureGuide } from './GestureGuide';
@@ -36,7 +36,7 @@ export function SwipeScreen({ route, navigation }: ScreenProps<'Swipe'>): ReactN
 
   function renderBody(showsSize: boolean): ReactNode {
     if (hasFirstReadFailed) return <ReadErrorState />;
-    if (albumError && !hasCards) return <AlbumUnavailable error={albumError} />;
+    if (albumError && !hasCards) return <AlbumUnavailable reason={albumError} />;
     return <CardStack session={session} showsSize={showsSize} />;
   }
 

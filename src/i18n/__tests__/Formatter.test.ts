@@ -151,8 +151,14 @@ describe('formatRangeName', () => {
   it('names any other range by its bounds', () => {
     const range = { rangeStart: '2020-02-01', rangeEnd: '2020-02-28' };
 
+    expect(createFormatter('en').formatRangeName(range)).toBe('1\u00A0Feb – 28\u00A0Feb\u00A02020');
+  });
+
+  it('gives both years of a range that spans a new year', () => {
+    const range = { rangeStart: '2019-12-31', rangeEnd: '2020-01-01' };
+
     expect(createFormatter('en').formatRangeName(range)).toBe(
-      '1\u00A0Feb\u00A02020 – 28\u00A0Feb\u00A02020',
+      '31\u00A0Dec\u00A02019 – 1\u00A0Jan\u00A02020',
     );
   });
 });

@@ -36,7 +36,9 @@ describe('interpolation', () => {
     (name) => {
       const { t } = createI18n('en');
 
-      expect(t('finished.summary', { count: 2, name })).toBe(`You revisited 2 photos in ${name}.`);
+      expect(t('finished.summary', { count: 2, name })).toBe(
+        `You revisited 2 photos in “${name}”.`,
+      );
     },
   );
 

@@ -91,6 +91,7 @@ export const de: Translation = {
     recentDecks: 'Letzte Stapel',
     seeAll: 'Alle',
     freeUpSpace: 'Platz schaffen',
+    remainingCount: 'Noch {{total, number}}',
     nothingLeft: 'Alles gewischt',
   },
   deckName: {
@@ -131,7 +132,8 @@ export const de: Translation = {
     restricted: 'Alben brauchen vollen Zugriff',
     restrictedText: 'Erlaube den Zugriff auf alle Fotos, um Alben zu nutzen.',
     failed: 'Alben lassen sich nicht laden',
-    none: 'Keine Alben auf diesem Gerät.',
+    none: 'Keine Alben auf diesem Gerät',
+    noneText: 'Hier erscheinen die Alben, die du in deiner Galerie anlegst.',
   },
   builder: {
     title: 'Eigener Stapel',
@@ -304,6 +306,8 @@ export const de: Translation = {
     addRange: 'Zeitraum ausblenden',
     confirmRange: 'Diese Tage ausblenden',
     remove: 'Einblenden',
+    readFailedText:
+      'Das ausgeblendete Album „{{name}}“ ist nicht lesbar. Versuche es erneut oder entferne es in den Einstellungen aus „Nie zeigen“.',
   },
   notice: {
     favoriteWriteFailed: 'Favorit konnte in der Galerie nicht aktualisiert werden',

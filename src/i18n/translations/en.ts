@@ -90,6 +90,7 @@ export const en = {
     recentDecks: 'Recent decks',
     seeAll: 'See all',
     freeUpSpace: 'Free up space',
+    remainingCount: '{{total, number}} left',
     nothingLeft: 'Nothing left to swipe',
   },
   deckName: {
@@ -130,7 +131,8 @@ export const en = {
     restricted: 'Albums need full access',
     restrictedText: 'Allow access to all photos to use albums.',
     failed: "Couldn't read albums",
-    none: 'No albums on this device.',
+    none: 'No albums on this device',
+    noneText: 'Albums that you make in your gallery show up here.',
   },
   builder: {
     title: 'Custom Deck',
@@ -176,9 +178,9 @@ export const en = {
   },
   finished: {
     title: 'Deck finished',
-    summary_one: 'You revisited {{count, number}} photo in {{name}}.',
-    summary_other: 'You revisited {{count, number}} photos in {{name}}.',
-    nothingLeft: 'There is nothing left to swipe in {{name}}.',
+    summary_one: 'You revisited {{count, number}} photo in “{{name}}”.',
+    summary_other: 'You revisited {{count, number}} photos in “{{name}}”.',
+    nothingLeft: 'There is nothing left to swipe in “{{name}}”.',
     kept: 'Kept',
     letGo: 'Let go',
     favorited: 'Favourited',
@@ -189,11 +191,11 @@ export const en = {
   review: {
     deleteAll: 'Delete all',
     deleting: 'Deleting…',
-    permanentNote: 'Deleting is permanent. They do not go to a bin.',
+    permanentNote: 'Deleting is permanent: nothing goes to a bin.',
     recoverableNote:
       'They stay in Recently Deleted for 30 days, and leave every device that shares your iCloud Photos.',
     emptyTitle: 'Nothing waiting for removal.',
-    emptyText: 'Photos you swipe left wait here for a second look.',
+    emptyText: 'Photos you swipe left wait for you here.',
     startSwiping: 'Start swiping',
     selectedCount: '{{total, number}} selected',
     selectAll: 'Select all',
@@ -208,13 +210,13 @@ export const en = {
     flaggedFavorites_other: '{{count, number}} of them are favourites.',
     flaggedKept_one: 'You kept {{count, number}} of them before.',
     flaggedKept_other: 'You kept {{count, number}} of them before.',
-    leaveOut: 'Leave those out, delete {{total, number}}',
+    leaveOut: 'Delete only the rest ({{total, number}})',
     deleteAnyway: 'Delete anyway ({{total, number}})',
     deletedTitle_one: '{{count, number}} item deleted',
     deletedTitle_other: '{{count, number}} items deleted',
-    deletedPermanently: 'They are permanently gone from this phone.',
+    deletedPermanently: 'Permanently gone from this phone.',
     deletedRecoverably:
-      'They are in Recently Deleted. The space returns once you empty it, and with iCloud Photos this phone may gain less.',
+      'Moved to Recently Deleted. The space returns once you empty it, and with iCloud Photos this phone may gain less.',
     failedTitle: "Couldn't finish deleting",
     failedText: 'Whatever was not deleted is still in Review.',
   },
@@ -302,6 +304,8 @@ export const en = {
     addRange: 'Hide a date range',
     confirmRange: 'Hide these dates',
     remove: 'Show again',
+    readFailedText:
+      "The hidden album “{{name}}” can't be read. Try again, or remove it from Never show in Settings.",
   },
   notice: {
     favoriteWriteFailed: "Couldn't update favourite in Photos",

@@ -91,6 +91,7 @@ export const es: Translation = {
     recentDecks: 'Mazos recientes',
     seeAll: 'Ver todos',
     freeUpSpace: 'Libera espacio',
+    remainingCount: '{{total, number}} por ver',
     nothingLeft: 'Nada más por ver',
   },
   deckName: {
@@ -131,7 +132,8 @@ export const es: Translation = {
     restricted: 'Los álbumes requieren acceso total',
     restrictedText: 'Permite el acceso a todas las fotos para usar álbumes.',
     failed: 'No se pudieron cargar los álbumes',
-    none: 'No hay álbumes en este dispositivo.',
+    none: 'No hay álbumes en este dispositivo',
+    noneText: 'Aquí aparecen los álbumes que crees en tu galería.',
   },
   builder: {
     title: 'Mazo a medida',
@@ -303,6 +305,8 @@ export const es: Translation = {
     addRange: 'Ocultar un periodo',
     confirmRange: 'Ocultar estas fechas',
     remove: 'Mostrar',
+    readFailedText:
+      'No se puede leer el álbum oculto «{{name}}». Reinténtalo o quítalo de «No mostrar nunca» en Ajustes.',
   },
   notice: {
     favoriteWriteFailed: 'No se pudo actualizar la favorita en la galería',

@@ -92,6 +92,7 @@ export const fr: Translation = {
     recentDecks: 'Piles récentes',
     seeAll: 'Tout voir',
     freeUpSpace: 'Faire de la place',
+    remainingCount: 'Encore {{total, number}}',
     nothingLeft: 'Plus rien à trier',
   },
   deckName: {
@@ -132,7 +133,8 @@ export const fr: Translation = {
     restricted: 'Accès complet requis',
     restrictedText: 'Autorisez l’accès à toutes les photos pour utiliser les albums.',
     failed: 'Impossible de charger les albums',
-    none: 'Aucun album sur cet appareil.',
+    none: 'Aucun album sur cet appareil',
+    noneText: 'Les albums créés dans votre galerie apparaissent ici.',
   },
   builder: {
     title: 'Pile sur mesure',
@@ -304,6 +306,8 @@ export const fr: Translation = {
     addRange: 'Masquer une période',
     confirmRange: 'Masquer ces dates',
     remove: 'Réafficher',
+    readFailedText:
+      'L’album masqué «\u00a0{{name}}\u00a0» est illisible. Réessayez, ou retirez-le de «\u00a0Ne jamais montrer\u00a0» dans les réglages.',
   },
   notice: {
     favoriteWriteFailed: 'Impossible de mettre à jour le favori dans la galerie',

@@ -95,6 +95,7 @@ export const ru: Translation<'few' | 'many'> = {
     recentDecks: 'Недавние колоды',
     seeAll: 'Все',
     freeUpSpace: 'Освободить место',
+    remainingCount: 'Ещё {{total, number}}',
     nothingLeft: 'Всё разобрано',
   },
   deckName: {
@@ -130,12 +131,13 @@ export const ru: Translation<'few' | 'many'> = {
   },
   albums: {
     title: 'Альбомы',
-    missing: 'Этого альбома больше нет',
-    missingText: 'Он удалён из вашей медиатеки.',
+    missing: 'Альбом удалён',
+    missingText: 'Его больше нет в вашей медиатеке.',
     restricted: 'Нужен полный доступ',
     restrictedText: 'Чтобы открыть альбомы, разрешите доступ ко всем фото.',
     failed: 'Не удалось загрузить альбомы',
-    none: 'На устройстве нет альбомов.',
+    none: 'На устройстве нет альбомов',
+    noneText: 'Здесь появятся альбомы, которые вы создадите в галерее.',
   },
   builder: {
     title: 'Своя колода',
@@ -200,7 +202,7 @@ export const ru: Translation<'few' | 'many'> = {
     deleting: 'Удаляем…',
     permanentNote: 'Фото удаляются навсегда, минуя корзину.',
     recoverableNote:
-      'Фото 30 дней хранятся в альбоме «Недавно удалённые» и исчезают со всех устройств, где включены ваши «Фото iCloud».',
+      'Фото 30 дней хранятся в «Недавно удалённых» и исчезают со всех устройств с вашими «Фото iCloud».',
     emptyTitle: 'Ничто не ждёт удаления.',
     emptyText: 'Фото, которые вы смахнули влево, ждут здесь вашего решения.',
     startSwiping: 'Начать разбор',
@@ -221,7 +223,7 @@ export const ru: Translation<'few' | 'many'> = {
     flaggedKept_few: '{{count, number}} из них вы раньше оставили.',
     flaggedKept_many: '{{count, number}} из них вы раньше оставили.',
     flaggedKept_other: '{{count, number}} из них вы раньше оставили.',
-    leaveOut: 'Удалить только остальные ({{total, number}})',
+    leaveOut: 'Удалить остальные ({{total, number}})',
     deleteAnyway: 'Всё равно удалить ({{total, number}})',
     deletedTitle_one: 'Удалён {{count, number}} объект',
     deletedTitle_few: 'Удалено {{count, number}} объекта',
@@ -325,6 +327,8 @@ export const ru: Translation<'few' | 'many'> = {
     addRange: 'Скрыть период',
     confirmRange: 'Скрыть эти даты',
     remove: 'Показывать',
+    readFailedText:
+      'Не удалось прочитать скрытый альбом «{{name}}». Повторите или уберите его из списка «Не показывать» в настройках.',
   },
   notice: {
     favoriteWriteFailed: 'Не удалось обновить избранное в галерее',

@@ -7,7 +7,7 @@ import { selectAlbumContents, selectAlbumRevision } from './albumSelectors';
 import { albumLoaded, type AlbumContents } from './albumsSlice';
 
 export type AlbumListResult =
-  { status: 'ready'; albums: Album[] } | { status: 'restricted' | 'failed' };
+  { status: 'ready'; albums: Album[] } | { status: 'none' | 'restricted' | 'failed' };
 
 function areAlbumsRestricted(state: RootState, { capabilities }: PhotoLibrary): boolean {
   return selectPermissionStatus(state) === 'limited' && !capabilities.listsAlbumsUnderLimitedAccess;
@@ -17,7 +17,8 @@ export function listAlbums(): AppThunk<Promise<AlbumListResult>> {
   return async (_dispatch, getState, { photoLibrary }) => {
     if (areAlbumsRestricted(getState(), photoLibrary)) return { status: 'restricted' };
     try {
-      return { status: 'ready', albums: await photoLibrary.getAlbums() };
+      const albums = await photoLibrary.getAlbums();
+      return albums.length > 0 ? { status: 'ready', albums } : { status: 'none' };
     } catch {
       return { status: 'failed' };
     }

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import { getFilterAlbumId } from '../../domain/deckFilter';
+import { getFilterAlbumId, type AlbumFilter } from '../../domain/deckFilter';
 import { createExclusionPredicate, type ExclusionFilter } from '../../domain/exclusionFilter';
 import type { RootState } from '../types';
 
@@ -11,6 +11,11 @@ export const selectExclusionFilters = (state: RootState): ExclusionFilter[] =>
 export const selectExcludedAlbumIds = createSelector([selectExclusionFilters], (filters) =>
   filters.flatMap((filter) => getFilterAlbumId(filter) ?? []),
 );
+
+export const selectUnreadableExcludedAlbum = (state: RootState): AlbumFilter | undefined =>
+  selectExclusionFilters(state)
+    .filter((filter) => filter.type === 'album')
+    .find(({ albumId }) => state.albums.contentsByAlbumId[albumId]?.status === 'failed');
 
 const selectExcludedAlbumAssetIds = createSelector(
   [selectExcludedAlbumIds, (state: RootState) => state.albums.contentsByAlbumId],

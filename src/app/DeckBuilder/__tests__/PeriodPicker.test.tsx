@@ -27,7 +27,7 @@ describe('a preset', () => {
     { choices: ['Last summer'], name: 'Summer 2026', position: '1 of 1' },
     { choices: ['A year', '2019, 1 photo'], name: '2019', position: '1 of 1' },
     { choices: ['Birthday month', 'March'], name: 'March, every year', position: '1 of 2' },
-    { choices: ['Last 7 days'], name: '8 Oct 2026 – 14 Oct 2026', position: '1 of 1' },
+    { choices: ['Last 7 days'], name: '8 Oct – 14 Oct 2026', position: '1 of 1' },
   ])('starts the deck "$name"', async ({ choices, name, position }) => {
     await renderDateRangeType();
 

@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { createMetadataAt } from '../../../../testing/factories';
 import { openTab, pressButton } from '../../../../testing/screens/actions';
 import { pickDate } from '../../../../testing/screens/datePicker';
-import { getButton, getImageIds } from '../../../../testing/screens/queries';
+import { getButton, getHeading, getImageIds } from '../../../../testing/screens/queries';
 import { renderApp, type TestApp } from '../../../../testing/screens/renderApp';
 import { openNewDeck } from '../../../../testing/swipeHelpers';
 
@@ -75,6 +77,50 @@ describe.each([
     await returnToHome();
 
     expect(getButton(/^Random Shuffle, 2 still to see/)).toBeOnTheScreen();
+  });
+});
+
+describe('a hidden album that cannot be read at launch', () => {
+  beforeEach(async () => {
+    const app = await renderApp(LIBRARY);
+    await openExclusionFilters();
+    await excludeAlbum();
+    app.photoLibrary.operations.getAlbumAssetIds.setFailing(true);
+    await app.restart();
+  });
+
+  it('is named in the error', () => {
+    expect(screen.getByText(/^The hidden album “Private” can't be read/)).toBeOnTheScreen();
+  });
+
+  it('stops blocking the library after "Show again"', async () => {
+    await openExclusionFilters();
+    await pressButton(/Show again$/);
+    await returnToHome();
+    await pressButton('Try again');
+
+    expect(getButton(/^Random Shuffle, 2 still to see/)).toBeOnTheScreen();
+  });
+});
+
+describe('the album picker', () => {
+  it('says when the device has no albums', async () => {
+    await renderApp({ ...LIBRARY, albums: [] });
+    await openExclusionFilters();
+
+    await pressButton('Hide an album');
+
+    expect(getHeading('No albums on this device')).toBeOnTheScreen();
+  });
+
+  it('lists the albums when a failed listing is tried again', async () => {
+    const app = await renderApp(LIBRARY);
+    await openExclusionFilters();
+    app.photoLibrary.operations.getAlbums.failNext();
+
+    await pressButton('Hide an album', 'Try again');
+
+    expect(getButton(/^Private/)).toBeOnTheScreen();
   });
 });
 

@@ -129,9 +129,9 @@ describe('"Free up space"', () => {
 
   it('gives each deck its count and size', () => {
     expect(getLabels(screen.getAllByRole('button', { name: /about/ }))).toEqual([
-      'Biggest first, 3 still to see · about 40 MB',
-      'Videos, 1 still to see · about 36 MB',
-      'Screenshots, 1 still to see · about 1 MB',
+      'Biggest first, 3 left · about 40 MB',
+      'Videos, 1 left · about 36 MB',
+      'Screenshots, 1 left · about 1 MB',
     ]);
   });
 

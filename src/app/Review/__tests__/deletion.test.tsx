@@ -16,8 +16,8 @@ const DELETION_NOTE = {
   android: /^Deleting is permanent/,
 };
 const RESULT_NOTE = {
-  ios: /^They are in Recently Deleted.*iCloud Photos/,
-  android: /^They are permanently gone/,
+  ios: /^Moved to Recently Deleted.*iCloud Photos/,
+  android: /^Permanently gone/,
 };
 
 async function openReview(options: AppOptions): Promise<TestApp> {
@@ -123,7 +123,7 @@ describe('deleting a batch that holds a favourite', () => {
   });
 
   it.each([
-    { label: 'Leave those out, delete 2', expectedIds: ['asset-0'] },
+    { label: 'Delete only the rest (2)', expectedIds: ['asset-0'] },
     { label: 'Delete anyway (3)', expectedIds: [] },
     { label: 'Cancel', expectedIds: ['asset-0', 'asset-1', 'asset-2'] },
   ])('leaves $expectedIds on the device after "$label"', async ({ label, expectedIds }) => {

@@ -22,7 +22,12 @@ describe('listAlbums', () => {
     ['ios', 'restricted'],
     ['android', 'ready'],
   ] as const)('under limited access on %s is %s', async (platform, status) => {
-    const { store } = await createTestStore({ albums, platform, permissionStatus: 'limited' });
+    const { store } = await createTestStore({
+      albums,
+      platform,
+      permissionStatus: 'limited',
+      selectedAssetIds: ['asset-1'],
+    });
 
     expect(await store.dispatch(listAlbums())).toMatchObject({ status });
   });

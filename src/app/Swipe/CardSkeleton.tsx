@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Skeleton } from '../../components/Skeleton';
+import { radius, spacing } from '../../design/layout';
+import { createThemedStyles } from '../../design/theme';
+
+/** The outline of a card, shown until the deck's first page is known. */
+export function CardSkeleton(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      <Skeleton style={styles.image} />
+      <View style={styles.caption}>
+        <View style={[styles.line, styles.date]} />
+        <View style={[styles.line, styles.time]} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: {
+    flex: 1,
+    borderRadius: radius.photoCard,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+  },
+  image: { flex: 1, borderRadius: 0 },
+  caption: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingVertical: 17 },
+  line: { borderRadius: radius.pill, backgroundColor: colors.border },
+  date: { width: 164, height: 18 },
+  time: { width: 120, height: 12 },
+}));
