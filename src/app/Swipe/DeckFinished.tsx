@@ -1,27 +1,26 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { FadeIn, FadeInDown } from 'react-native-reanimated';
 
 import { AppText } from '../../components/AppText';
-import { Button, type ButtonProps } from '../../components/Button';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StatStrip } from '../../components/StatStrip';
 import { ThumbnailStack } from '../../components/ThumbnailStack';
 import { spacing } from '../../design/layout';
 import type { Deck } from '../../domain/deck';
-import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { useIsCompact } from '../../hooks/useIsCompact';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getDeckName } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
-import { selectPendingCount } from '../../store/decisions/decisionSelectors';
 import { selectKeptCovers } from '../../store/decks/progressSelectors';
 import { selectMatchingAssets } from '../../store/decks/matchingAssetSelectors';
-import {
-  skippedCardsRestored,
-  type SwipeSession,
-} from '../../store/swipeSession/swipeSessionSlice';
+import type { SwipeSession } from '../../store/swipeSession/swipeSessionSlice';
 import { undoSwipe } from '../../store/swipeSession/swipeThunks';
+import { DeckFinishedActions } from './DeckFinishedActions';
+
+/** The time that the last card takes to leave the window. */
+const CARD_EXIT_MS = 160;
 
 interface DeckFinishedProps {
   deck: Deck;
@@ -35,27 +34,18 @@ export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishe
   const { t, formatter } = useLocalization();
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
-  const paddingBottom = useBottomPadding();
   const covers = useAppSelector((state) => selectKeptCovers(state, deck.filter));
-  const hasPending = Boolean(useAppSelector(selectPendingCount));
   const canRepeat = useAppSelector((state) =>
     Boolean(selectMatchingAssets(state, deck.filter)?.length),
   );
-
   const name = getDeckName(deck, t, formatter);
   const isCompact = useIsCompact();
-  const skippedCount = session.skipped.length;
-  const actions = [
-    skippedCount > 0 && {
-      label: t('finished.showSkipped', { total: skippedCount }),
-      onPress: () => dispatch(skippedCardsRestored()),
-    },
-    hasPending && { label: t('finished.goToReview'), onPress: () => onOpenTab('Review') },
-    { label: t('finished.backHome'), onPress: () => onOpenTab('Home') },
-  ].filter((action) => action !== false) satisfies ButtonProps[];
 
   return (
-    <Animated.View entering={FadeIn.duration(320)} style={StyleSheet.absoluteFill}>
+    <Animated.View
+      entering={FadeIn.delay(CARD_EXIT_MS).duration(320)}
+      style={StyleSheet.absoluteFill}
+    >
       <Screen hasGlow>
         <View style={styles.header}>
           {canRepeat && (
@@ -78,12 +68,15 @@ export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishe
           )}
         </View>
         <ScrollView contentContainerStyle={styles.content}>
-          <View style={styles.artwork}>
+          <Animated.View
+            entering={FadeInDown.delay(CARD_EXIT_MS).duration(520)}
+            style={styles.artwork}
+          >
             <ThumbnailStack
               assets={covers}
               width={Math.min(width - 72, height * (isCompact ? 0.24 : 0.36))}
             />
-          </View>
+          </Animated.View>
           <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
             {t('finished.title')}
           </AppText>
@@ -104,15 +97,7 @@ export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishe
             </View>
           )}
         </ScrollView>
-        <View style={[styles.actions, { paddingBottom }]}>
-          {actions.map((action, index) => (
-            <Button
-              key={action.label}
-              variant={index === 0 ? 'primary' : 'secondary'}
-              {...action}
-            />
-          ))}
-        </View>
+        <DeckFinishedActions skippedCount={session.skipped.length} onOpenTab={onOpenTab} />
       </Screen>
     </Animated.View>
   );
@@ -136,5 +121,4 @@ const styles = StyleSheet.create({
   },
   artwork: { alignItems: 'center', marginBottom: spacing.small },
   stats: { marginTop: spacing.medium },
-  actions: { gap: spacing.small, paddingHorizontal: spacing.screen },
 });

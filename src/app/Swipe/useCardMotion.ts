@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import {
-  Easing,
   useDerivedValue,
   useSharedValue,
   withSequence,
@@ -24,7 +23,10 @@ import {
 } from '../../domain/swipe';
 import { useHaptics } from '../../hooks/useHaptics';
 
-const EXIT_TIMING = { duration: 280, easing: Easing.out(Easing.quad) };
+/** Critically damped, so the card gathers speed from rest, and a flick keeps its own. */
+const EXIT_SPRING = { mass: 1, stiffness: 144, damping: 24, overshootClamping: true };
+/** A flick carries the card on for this many seconds at its velocity. */
+const EXIT_PROJECTION_SECONDS = 0.15;
 const RETURN_SPRING = { mass: 1, stiffness: 260, damping: 26 };
 /** Enough to clear the window when the card is rotated. */
 const EXIT_WIDTH_RATIO = 1.5;
@@ -62,6 +64,12 @@ function springToRest(offsetX: SharedValue<number>, offsetY: SharedValue<number>
   offsetY.set(withSpring(0, RETURN_SPRING));
 }
 
+function springAway(offset: SharedValue<number>, distance: number, velocity: number): void {
+  'worklet';
+  const target = offset.get() + distance + velocity * EXIT_PROJECTION_SECONDS;
+  offset.set(withSpring(target, { ...EXIT_SPRING, velocity }));
+}
+
 /** Moves one card on the UI thread. React hears of a drag only when it becomes a swipe. */
 export function useCardMotion(options: CardMotionOptions): CardMotion {
   const { position, cardSize, canLetGo, dragFeedback, onSwipe } = options;
@@ -82,7 +90,7 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
     springToRest(offsetX, offsetY);
   }, [position, isExiting, offsetX, offsetY]);
 
-  function commitSwipe(direction: SwipeDirection): void {
+  function commitSwipe(direction: SwipeDirection, velocityX = 0, velocityY = 0): void {
     'worklet';
     if (isExiting.get()) return;
     if (direction === 'left' && !canLetGo) {
@@ -94,8 +102,8 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
     }
     isExiting.set(true);
     const { x, y } = getDirectionVector(direction);
-    offsetX.set(withTiming(offsetX.get() + x * windowWidth * EXIT_WIDTH_RATIO, EXIT_TIMING));
-    offsetY.set(withTiming(offsetY.get() + y * windowHeight, EXIT_TIMING));
+    springAway(offsetX, x * windowWidth * EXIT_WIDTH_RATIO, velocityX);
+    springAway(offsetY, y * windowHeight, velocityY);
     scheduleOnRN(onSwipe, direction);
   }
 
@@ -115,7 +123,7 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
       'worklet';
       dragFeedback.set(NO_DRAG_FEEDBACK);
       const direction = resolveSwipeDirection(release, cardSize);
-      if (direction) commitSwipe(direction);
+      if (direction) commitSwipe(direction, release.velocityX, release.velocityY);
       else if (!isExiting.get()) springToRest(offsetX, offsetY);
     },
   });

@@ -18,7 +18,7 @@ import {
   renderApp,
   renderAppWithServices,
 } from '../../../../testing/screens/renderApp';
-import { flushUpdates } from '../../../../testing/screens/timers';
+import { finishAnimations, flushUpdates } from '../../../../testing/screens/timers';
 
 describe('Home before indexing ends', () => {
   let releaseRead: () => void;
@@ -144,6 +144,7 @@ describe('"Free up space"', () => {
   it('says when a deck has nothing left', async () => {
     await pressButton(/^Screenshots/);
     await swipe('right');
+    await finishAnimations();
 
     await pressButton('Back home');
 

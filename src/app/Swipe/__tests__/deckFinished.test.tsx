@@ -13,6 +13,7 @@ import {
   queryHeading,
 } from '../../../../testing/screens/queries';
 import { renderApp } from '../../../../testing/screens/renderApp';
+import { finishAnimations } from '../../../../testing/screens/timers';
 
 beforeEach(async () => {
   await renderApp({ assets: createLibrary(3) });
@@ -33,6 +34,7 @@ describe('"Deck finished"', () => {
 
   it('leads to Review when a photo is pending', async () => {
     await swipe('right', 'left', 'right');
+    await finishAnimations();
 
     await pressButton('Go to Review');
 
@@ -47,10 +49,19 @@ describe('"Deck finished"', () => {
 
   it('leads back to Home', async () => {
     await swipe('right', 'right', 'right');
+    await finishAnimations();
 
     await pressButton('Back home');
 
     expect(getHeading('Your memories')).toBeOnTheScreen();
+  });
+
+  it('ignores a tap that was meant for one more card', async () => {
+    await pressButton('Keep', 'Keep', 'Keep');
+
+    await pressButton('Back home');
+
+    expect(getHeading('Deck finished')).toBeOnTheScreen();
   });
 
   it('keeps Undo', async () => {
@@ -83,6 +94,7 @@ describe('a skipped card', () => {
 
   it('returns through "Show skipped" at the end of the deck', async () => {
     await swipe('right', 'right');
+    await finishAnimations();
 
     await pressButton('Show skipped (1)');
 
