@@ -19,11 +19,6 @@ const DECISION_BADGES = {
   letGo: { icon: 'trash', labelKey: 'asset.toLetGo' },
 } as const;
 
-/** Follows the photo's orientation, within bounds that leave room for the badges. */
-function getTileAspectRatio({ width, height }: Asset): number {
-  return width > height ? 4 / 3 : 3 / 4;
-}
-
 interface AssetTileProps {
   asset: Asset;
   onPress: (asset: Asset) => void;
@@ -32,8 +27,8 @@ interface AssetTileProps {
   isSelected?: boolean;
   showsDecision?: boolean;
   showsFavorite?: boolean;
-  /** Shows the whole photo instead of a square crop. */
-  isUncropped?: boolean;
+  /** Shows the whole photo in a frame of this shape, instead of a square crop. */
+  frameAspectRatio?: number;
 }
 
 export function AssetTile({
@@ -43,7 +38,7 @@ export function AssetTile({
   isSelected,
   showsDecision = false,
   showsFavorite = true,
-  isUncropped = false,
+  frameAspectRatio,
 }: AssetTileProps): ReactNode {
   const { t, formatter } = useLocalization();
   const isFavorite = useFocusedSelector(
@@ -64,11 +59,11 @@ export function AssetTile({
       ])}
       onPress={() => onPress(asset)}
       onLongPress={onLongPress && (() => onLongPress(asset))}
-      style={{ aspectRatio: isUncropped ? getTileAspectRatio(asset) : 1 }}
+      style={{ aspectRatio: frameAspectRatio ?? 1 }}
     >
       <Thumbnail
         asset={asset}
-        contentFit={isUncropped ? 'contain' : 'cover'}
+        contentFit={frameAspectRatio ? 'contain' : 'cover'}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.badges}>

@@ -2,6 +2,8 @@ import type { Asset } from './asset';
 
 const MAX_GAP_MS = 10_000;
 const MAX_SPAN_MS = 60_000;
+const MIN_ASPECT_RATIO = 3 / 4;
+const MAX_ASPECT_RATIO = 16 / 9;
 
 export interface AssetGroup {
   isBurst: boolean;
@@ -19,6 +21,13 @@ function continuesRun(run: readonly Asset[], asset: Asset): boolean {
     asset.captureTime - last.captureTime <= MAX_GAP_MS &&
     asset.captureTime - first.captureTime <= MAX_SPAN_MS
   );
+}
+
+/** One frame shape for all shots, so that they line up: that of the first shot with dimensions. */
+export function getBurstAspectRatio(assets: readonly Asset[]): number {
+  const asset = assets.find(({ width, height }) => width > 0 && height > 0);
+  const aspectRatio = asset ? asset.width / asset.height : 1;
+  return Math.min(Math.max(aspectRatio, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO);
 }
 
 /** Splits `assets` (oldest first) into bursts and the stretches of single shots between them. */

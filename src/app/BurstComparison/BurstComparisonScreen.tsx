@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { spacing } from '../../design/layout';
 import type { Asset } from '../../domain/asset';
+import { getBurstAspectRatio } from '../../domain/bursts';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -31,6 +32,7 @@ export function BurstComparisonScreen({
   const assets = useAppSelector((state) => selectBurstAssets(state, date, assetIds));
   const [keptIds, setKeptIds] = useState(() => getDefaultKeptIds(store.getState(), assets));
   const keptCount = assets.filter((asset) => keptIds.has(asset.id)).length;
+  const aspectRatio = getBurstAspectRatio(assets);
 
   function toggleAsset({ id }: Asset): void {
     playHaptic('selection');
@@ -49,7 +51,7 @@ export function BurstComparisonScreen({
       <ScreenHeader leading={<BackButton />} title={t('sameDay.compare')} />
       <AssetGrid
         sections={[{ assets }]}
-        columnCount={2}
+        columnCount={aspectRatio > 1 ? 1 : 2}
         header={
           <AppText variant="detail" color="textMuted" style={styles.hint}>
             {t('sameDay.compareHint')}
@@ -59,7 +61,7 @@ export function BurstComparisonScreen({
           <View>
             <AssetTile
               asset={asset}
-              isUncropped
+              frameAspectRatio={aspectRatio}
               isSelected={keptIds.has(asset.id)}
               onPress={toggleAsset}
             />

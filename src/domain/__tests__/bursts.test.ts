@@ -1,6 +1,6 @@
 import { createIndexedAsset } from '../../../testing/factories';
 import type { Asset, MediaType } from '../asset';
-import { groupBursts } from '../bursts';
+import { getBurstAspectRatio, groupBursts } from '../bursts';
 
 const START_TIME = Date.UTC(2020, 0, 1);
 
@@ -51,4 +51,32 @@ it('never puts undated assets in a burst', () => {
   const assets = ['a', 'b'].map((id) => createIndexedAsset({ id, creationTime: null }));
 
   expect(describeGroups(assets)).toEqual(['singles of 2']);
+});
+
+describe('getBurstAspectRatio', () => {
+  it.each([
+    {
+      name: 'the first shot',
+      sizes: [
+        [300, 200],
+        [200, 300],
+      ],
+      expectedRatio: 3 / 2,
+    },
+    {
+      name: 'the first shot with dimensions',
+      sizes: [
+        [0, 0],
+        [400, 300],
+      ],
+      expectedRatio: 4 / 3,
+    },
+    { name: 'a square when no shot has dimensions', sizes: [[0, 0]], expectedRatio: 1 },
+    { name: 'the lower bound for a screenshot', sizes: [[1170, 2532]], expectedRatio: 3 / 4 },
+    { name: 'the upper bound for a panorama', sizes: [[9000, 2000]], expectedRatio: 16 / 9 },
+  ])('is that of $name', ({ sizes, expectedRatio }) => {
+    const assets = sizes.map(([width, height]) => createIndexedAsset({ width, height }));
+
+    expect(getBurstAspectRatio(assets)).toBe(expectedRatio);
+  });
 });
