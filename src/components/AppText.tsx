@@ -27,6 +27,9 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={isConstrained ? MAX_FONT_SCALE.constrained : MAX_FONT_SCALE.default}
+      // Both keep a centred sentence from ending on a line of one word.
+      lineBreakStrategyIOS={isCentered ? 'standard' : undefined}
+      textBreakStrategy={isCentered ? 'balanced' : undefined}
       style={[
         typography[variant],
         { color: colorValue, flexShrink: 1 },

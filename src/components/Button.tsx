@@ -79,7 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
   primary: {},
   secondary: { backgroundColor: colors.surfaceRaised },
   surface: { backgroundColor: colors.surface },
-  link: { paddingHorizontal: 0, borderRadius: 0 },
+  link: { justifyContent: 'flex-end', paddingHorizontal: 0, borderRadius: 0 },
   keep: { backgroundColor: colors.keep },
   destructive: { backgroundColor: getTint(colors.letGo) },
   destructiveOutline: { borderWidth: 1.5, borderColor: colors.letGo },

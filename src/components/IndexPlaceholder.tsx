@@ -7,7 +7,7 @@ import { selectHasReadFailed } from '../store/library/librarySelectors';
 import { ReadErrorState } from './ReadErrorState';
 import { Skeleton } from './Skeleton';
 
-const ROW_COUNT = 4;
+const ROW_COUNT = 6;
 const COLUMN_COUNT = 3;
 
 /** Stands in for a grid until the index exists: a skeleton, or the error of a failed read. */

@@ -62,7 +62,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 56,
     paddingVertical: spacing.small,
     paddingLeft: 9,
-    paddingRight: 2,
+    paddingRight: 6,
     borderRadius: radius.card,
     borderWidth: 1.5,
     borderColor: 'transparent',

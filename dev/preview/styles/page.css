@@ -18,6 +18,11 @@ body {
   scrollbar-width: none;
 }
 
+/* Stands in for the line break strategies that AppText sets on the phones. */
+[style*='text-align: center'] {
+  text-wrap: balance;
+}
+
 input,
 textarea,
 .startup-error {

@@ -28,44 +28,47 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode
   const PresetGroup = useIsCompact() ? ChipScroller : WrappedChips;
   return (
     <LabeledSection label={t('builder.period')}>
-      <PresetGroup role="radiogroup" aria-label={t('builder.period')}>
-        {PERIOD_PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            label={t(`builder.${preset}`)}
-            isSelected={preset === period.preset}
-            onPress={() => onChange({ ...period, preset })}
-          />
-        ))}
-      </PresetGroup>
-      {period.preset === 'year' && (
-        <YearPicker value={period.year} onChange={(year) => onChange({ ...period, year })} />
-      )}
-      {period.preset === 'birthdayMonth' && (
-        <WrappedChips role="radiogroup" aria-label={t('builder.birthdayMonth')}>
-          {MONTHS.map((monthOfYear) => (
+      <View style={styles.pickers}>
+        <PresetGroup role="radiogroup" aria-label={t('builder.period')}>
+          {PERIOD_PRESETS.map((preset) => (
             <Chip
-              key={monthOfYear}
-              label={formatter.formatMonth(monthOfYear, 'short')}
-              accessibilityLabel={formatter.formatMonth(monthOfYear, 'long')}
-              isSelected={monthOfYear === period.monthOfYear}
-              onPress={() => onChange({ ...period, monthOfYear })}
-              style={styles.month}
+              key={preset}
+              label={t(`builder.${preset}`)}
+              isSelected={preset === period.preset}
+              onPress={() => onChange({ ...period, preset })}
             />
           ))}
-        </WrappedChips>
-      )}
-      {period.preset === 'customDates' && (
-        <DateRangeFields
-          range={period.customRange}
-          onChange={(customRange) => onChange({ ...period, customRange })}
-        />
-      )}
+        </PresetGroup>
+        {period.preset === 'year' && (
+          <YearPicker value={period.year} onChange={(year) => onChange({ ...period, year })} />
+        )}
+        {period.preset === 'birthdayMonth' && (
+          <WrappedChips role="radiogroup" aria-label={t('builder.birthdayMonth')}>
+            {MONTHS.map((monthOfYear) => (
+              <Chip
+                key={monthOfYear}
+                label={formatter.formatMonth(monthOfYear, 'short')}
+                accessibilityLabel={formatter.formatMonth(monthOfYear, 'long')}
+                isSelected={monthOfYear === period.monthOfYear}
+                onPress={() => onChange({ ...period, monthOfYear })}
+                style={styles.month}
+              />
+            ))}
+          </WrappedChips>
+        )}
+        {period.preset === 'customDates' && (
+          <DateRangeFields
+            range={period.customRange}
+            onChange={(customRange) => onChange({ ...period, customRange })}
+          />
+        )}
+      </View>
     </LabeledSection>
   );
 }
 
 const styles = StyleSheet.create({
+  pickers: { gap: spacing.medium },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   month: { flexGrow: 1, flexBasis: '21%', paddingHorizontal: 0, borderRadius: radius.thumbnail },
 });

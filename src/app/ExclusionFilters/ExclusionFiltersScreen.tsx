@@ -51,7 +51,7 @@ export function ExclusionFiltersScreen({ navigation }: ScreenProps<'ExclusionFil
     <Screen>
       <ScreenHeader leading={<BackButton />} title={t('exclusions.title')} />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom }]}>
-        <View style={styles.introduction}>
+        <View style={isEmpty && styles.emptyIntroduction}>
           {isEmpty && (
             <>
               <EmptyArtwork icon="eye-off" />
@@ -96,5 +96,5 @@ export function ExclusionFiltersScreen({ navigation }: ScreenProps<'ExclusionFil
 
 const styles = StyleSheet.create({
   content: { gap: spacing.screen, paddingHorizontal: spacing.screen },
-  introduction: { gap: spacing.small, paddingTop: spacing.tiny },
+  emptyIntroduction: { gap: spacing.small, paddingTop: spacing.screen },
 });

@@ -28,7 +28,7 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
         <SectionHeader title={t('deckName.day')} />
         <View style={[styles.scroller, styles.covers, styles.skeletons]}>
           {Array.from({ length: SKELETON_COUNT }, (_, index) => (
-            <View key={index} aria-hidden={index > 0}>
+            <View key={index} aria-hidden={index > 0} style={styles.year}>
               <Skeleton style={styles.cover} />
             </View>
           ))}
@@ -72,6 +72,7 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
             key={year}
             aria-label={joinLabels([title, String(year), t('common.photoCount', { count })])}
             onPress={() => openYear(year)}
+            style={styles.year}
           >
             <Thumbnail asset={cover} style={styles.cover} />
             <View style={styles.badge}>
@@ -87,7 +88,9 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
 const styles = StyleSheet.create({
   skeletons: { flexDirection: 'row', overflow: 'hidden' },
   scroller: { marginHorizontal: -spacing.screen },
-  covers: { gap: spacing.small, paddingHorizontal: spacing.screen },
-  cover: { width: 100, height: 116, borderRadius: radius.control },
+  // A few years share the whole width.
+  covers: { flexGrow: 1, gap: spacing.small, paddingHorizontal: spacing.screen },
+  year: { flexGrow: 1, width: 100 },
+  cover: { height: 116, borderRadius: radius.control },
   badge: { position: 'absolute', left: 6, bottom: 6 },
 });

@@ -11,7 +11,6 @@ import { fixedColors } from '../../design/colors';
 import { radius, spacing } from '../../design/layout';
 import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useOpenDeck } from '../../hooks/useOpenDeck';
 import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -27,7 +26,6 @@ export function ShuffleCard(): ReactNode {
   const { openShuffle, repeatShuffle } = useOpenDeck();
   const { width } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
-  const isNarrow = useIsNarrow();
   const covers = useFocusedSelector(selectShuffleCovers);
   const remainingCount = useFocusedSelector(selectShuffleRemainingCount);
 
@@ -57,7 +55,7 @@ export function ShuffleCard(): ReactNode {
           <Skeleton style={styles.skeleton} />
         )}
         <View style={styles.action}>
-          {!(isFinished && isNarrow) && <Icon name="shuffle" color="brandStart" size={18} />}
+          {!isFinished && <Icon name="shuffle" color="brandStart" size={18} />}
           <AppText variant="detailStrong" color="brandStart" isConstrained>
             {actionLabel}
           </AppText>

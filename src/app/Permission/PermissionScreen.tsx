@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   },
   compactContent: { gap: 10 },
   artwork: { alignItems: 'center' },
-  headline: { gap: spacing.tiny },
+  headline: { gap: spacing.tiny, marginBottom: spacing.tiny },
   brand: { letterSpacing: 3 },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
   benefitTexts: { flex: 1 },

@@ -59,7 +59,7 @@ export const ru: Translation<'few' | 'many'> = {
     settings: 'Настройки',
   },
   permission: {
-    title: 'Откройте свои фото заново, одно за другим',
+    title: 'Откройте свои фото заново, одно за\u00a0другим',
     rediscoverTitle: 'Вспоминайте',
     rediscoverText: 'Перемешайте фото разных лет или выберите период.',
     tidyTitle: 'Наводите порядок',
