@@ -66,14 +66,13 @@ export function Dialog({
               )}
             </View>
             {children}
-            {actions.length > 0 && (
-              <View style={styles.stack}>
-                {actions.map((action) => (
-                  <Button key={action.label} {...action} />
-                ))}
-              </View>
-            )}
           </ScrollView>
+          {/* Outside the scroll view, so that large text and the keyboard never hide them. */}
+          <View style={[styles.stack, styles.actions]}>
+            {actions.map((action) => (
+              <Button key={action.label} {...action} />
+            ))}
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -99,7 +98,13 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  content: { gap: spacing.large, padding: spacing.screen, paddingTop: spacing.extraLarge },
+  content: {
+    gap: spacing.large,
+    padding: spacing.screen,
+    paddingTop: spacing.extraLarge,
+    paddingBottom: spacing.small,
+  },
+  actions: { padding: spacing.screen, paddingTop: spacing.small },
   artwork: { alignItems: 'center' },
   stack: { gap: spacing.small },
 }));

@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../design/layout';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 
@@ -18,6 +19,8 @@ export function PhotoScreenHeader({
   position,
   trailing,
 }: PhotoScreenHeaderProps): ReactNode {
+  const titleLineCount = useHasLargeText() ? 2 : 1;
+
   useEffect(() => {
     if (position) AccessibilityInfo.announceForAccessibility(position);
   }, [position]);
@@ -28,7 +31,13 @@ export function PhotoScreenHeader({
         <BackButton />
       </View>
       <View style={styles.titles}>
-        <AppText role="heading" variant="bodyStrong" isConstrained numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          isCentered
+          isConstrained
+          numberOfLines={titleLineCount}
+        >
           {title}
         </AppText>
         {position && (

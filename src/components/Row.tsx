@@ -3,6 +3,7 @@ import { StyleSheet, View, type PressableProps } from 'react-native';
 
 import type { ColorName } from '../design/colors';
 import { spacing } from '../design/layout';
+import { MAX_FONT_SCALE } from '../design/typography';
 import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsNarrow } from '../hooks/useIsNarrow';
 import { joinLabels } from '../i18n/labels';
@@ -49,7 +50,11 @@ export function Row({
     >
       {!hasLargeText && leading}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText
+          variant="bodyStrong"
+          color={titleColor}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.rowTitle}
+        >
           {title}
         </AppText>
         {subtitle && (

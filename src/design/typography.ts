@@ -34,6 +34,8 @@ export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = {
   default: 2,
+  /** Ends at the size that `detail` text reaches, where a long word still fits beside a switch. */
+  rowTitle: 1.75,
   /** Display sizes, and text in controls or on photos whose size is fixed. */
   constrained: 1.25,
 } as const;
