@@ -13,8 +13,8 @@ const DRAG_STEP_COUNT = 8;
 const DRAG_REST_MS = 150;
 const MAX_SCROLL_WINDOW_COUNT = 10;
 const LONG_PRESS_MS = 700;
-/** Covers the longest transition, a card's spring. */
-const MAX_ANIMATION_DURATION_MS = 500;
+/** Covers the longest transition, the entrance of "Deck finished". */
+const MAX_ANIMATION_DURATION_MS = 600;
 
 type OperationName = keyof FakePhotoLibrary['operations'];
 

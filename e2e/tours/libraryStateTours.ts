@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
 
+import type { Preview } from '../support/Preview';
 import { openWithHistory } from '../support/seedHistory';
 import type { Tour } from './Tour';
+
+async function openExclusionAlbumPicker(preview: Preview): Promise<void> {
+  await preview.openTab('settings');
+  await preview.press(preview.t('exclusions.title'));
+  await preview.press(preview.t('exclusions.addAlbum'));
+}
 
 export const LIBRARY_STATE_TOURS: Record<string, Tour> = {
   async loading(preview, capture) {
@@ -44,9 +51,7 @@ export const LIBRARY_STATE_TOURS: Record<string, Tour> = {
     await capture('review-empty');
     await preview.openTab('favorites');
     await capture('favorites-empty');
-    await preview.openTab('settings');
-    await preview.press(t('exclusions.title'));
-    await preview.press(t('exclusions.addAlbum'));
+    await openExclusionAlbumPicker(preview);
     await preview.waitForText(t('albums.none'));
     await capture('exclusions-albums-empty');
   },
@@ -81,35 +86,40 @@ export const LIBRARY_STATE_TOURS: Record<string, Tour> = {
     await capture('swipe-album-limited');
   },
 
-  async readErrors(preview, capture) {
-    const { t, page } = preview;
+  async readError(preview, capture) {
+    const { t } = preview;
     await preview.open('scenario=granted,read-failure');
     await preview.waitForText(t('library.readFailed'));
     await capture('home-read-error');
     await preview.openTab('review');
     await capture('review-read-error');
+  },
 
+  async albumListError(preview, capture) {
+    const { t } = preview;
     await preview.open();
-    await preview.openTab('settings');
-    await preview.press(t('exclusions.title'));
-    await preview.press(t('exclusions.addAlbum'));
-    await page.getByRole('button', { name: /\d/ }).first().click();
     await preview.failOperation('getAlbums');
-    await preview.press(t('exclusions.addAlbum'));
+    await openExclusionAlbumPicker(preview);
     await preview.waitForText(t('albums.failed'));
     await capture('exclusions-albums-error');
-    await preview.goBack();
+  },
+
+  async excludedAlbumError(preview, capture) {
+    const { t, page } = preview;
+    await preview.open();
+    await openExclusionAlbumPicker(preview);
+    await page.getByRole('button', { name: /\d/ }).first().click();
     await preview.goBack();
     await preview.openTab('home');
     await preview.failOperation('getAlbumAssetIds');
     await preview.returnToForeground();
-    await preview.waitForText(t('library.readFailed'));
+    await preview.waitForText(t('common.tryAgain'));
     await capture('home-refresh-error');
     // Losing access drops the index, so the next failure has no older one to show.
     await preview.changePermission('blocked');
     await preview.waitForText(t('permission.title'));
     await preview.changePermission('full');
-    await preview.waitForText(t('library.readFailed'));
+    await preview.waitForText(t('exclusions.readFailedText'));
     await capture('home-hidden-album-error');
   },
 };

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useAppDispatch } from '../hooks/useStore';
+import { useAlbumRecoveryActions } from '../hooks/useAlbumRecoveryActions';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import type { AlbumError } from '../store/albums/albumsSlice';
-import { openSystemSettings } from '../store/library/permissionThunks';
-import { refreshLibrary } from '../store/library/refreshLibrary';
 import { EmptyState } from './EmptyState';
 
 /** Fills a screen that needs an album. `none` means that the device has no albums. */
 export function AlbumUnavailable({ reason }: { reason: AlbumError | 'none' }): ReactNode {
   const { t } = useLocalization();
-  const dispatch = useAppDispatch();
+  const recoveryActions = useAlbumRecoveryActions();
   const navigation = useNavigation();
 
   switch (reason) {
@@ -22,7 +20,7 @@ export function AlbumUnavailable({ reason }: { reason: AlbumError | 'none' }): R
           iconColor="letGo"
           title={t('albums.failed')}
           message={t('library.readFailedText')}
-          action={{ label: t('common.tryAgain'), onPress: () => dispatch(refreshLibrary()) }}
+          action={recoveryActions.failed}
         />
       );
     case 'missing':
@@ -41,10 +39,7 @@ export function AlbumUnavailable({ reason }: { reason: AlbumError | 'none' }): R
           icon="lock-closed"
           title={t('albums.restricted')}
           message={t('albums.restrictedText')}
-          action={{
-            label: t('permission.openSettings'),
-            onPress: () => dispatch(openSystemSettings()),
-          }}
+          action={recoveryActions.restricted}
         />
       );
   }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { getReadErrorTitle } from '../i18n/labels';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { selectHasReadFailed, selectPermissionStatus } from '../store/library/librarySelectors';
 import { chooseMorePhotos } from '../store/library/permissionThunks';
 import { refreshLibrary } from '../store/library/refreshLibrary';
+import { selectUnreadableExcludedAlbum } from '../store/settings/exclusionSelectors';
 import { Banner } from './Banner';
 
 /** Says when the screen shows only part of the library, or a stale copy of it. */
@@ -12,6 +14,7 @@ export function LibraryBanners(): ReactNode {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
   const hasReadFailed = useAppSelector(selectHasReadFailed);
+  const unreadableAlbum = useAppSelector(selectUnreadableExcludedAlbum);
   const isLimited = useAppSelector(selectPermissionStatus) === 'limited';
   return (
     <>
@@ -19,7 +22,7 @@ export function LibraryBanners(): ReactNode {
         <Banner
           icon="alert-circle"
           iconColor="letGo"
-          title={t('library.readFailed')}
+          title={getReadErrorTitle(unreadableAlbum, t)}
           actionLabel={t('common.tryAgain')}
           onPress={() => dispatch(refreshLibrary())}
         />

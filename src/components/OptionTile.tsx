@@ -11,6 +11,8 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
+const MIN_WINDOW_WIDTH_WITH_HINT = 375;
+
 interface OptionTileProps {
   icon: IconName;
   title: string;
@@ -29,7 +31,7 @@ export function OptionTile({
   onPress,
 }: OptionTileProps): ReactNode {
   const styles = useStyles();
-  const isNarrow = useIsNarrow();
+  const isNarrow = useIsNarrow(MIN_WINDOW_WIDTH_WITH_HINT);
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { getReadErrorTitle } from '../i18n/labels';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { refreshLibrary } from '../store/library/refreshLibrary';
 import { selectUnreadableExcludedAlbum } from '../store/settings/exclusionSelectors';
@@ -14,12 +15,8 @@ export function ReadErrorState(): ReactNode {
     <EmptyState
       icon="alert"
       iconColor="letGo"
-      title={t('library.readFailed')}
-      message={
-        album
-          ? t('exclusions.readFailedText', { name: album.albumTitle })
-          : t('library.readFailedText')
-      }
+      title={getReadErrorTitle(album, t)}
+      message={t(album ? 'exclusions.readFailedText' : 'library.readFailedText')}
       action={{ label: t('common.tryAgain'), onPress: () => dispatch(refreshLibrary()) }}
     />
   );

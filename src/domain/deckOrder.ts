@@ -37,7 +37,11 @@ function takeInOrder(
 }
 
 /** `assets` is oldest first with undated assets last, where they stay. */
-function takeNewest(assets: readonly Asset[], limit: number, isEligible: AssetPredicate): Asset[] {
+function takeNewestAssets(
+  assets: readonly Asset[],
+  limit: number,
+  isEligible: AssetPredicate,
+): Asset[] {
   let datedCount = assets.length;
   while (assets[datedCount - 1]?.captureTime === null) datedCount -= 1;
   return takeInOrder(assets, limit, isEligible, (position) =>
@@ -46,11 +50,15 @@ function takeNewest(assets: readonly Asset[], limit: number, isEligible: AssetPr
 }
 
 export function sortNewestFirst(assets: readonly Asset[]): Asset[] {
-  return takeNewest(assets, assets.length, () => true);
+  return takeNewestAssets(assets, assets.length, () => true);
 }
 
 /** Sorts only when the candidates reach twice `limit`, so most assets cost one comparison. */
-function takeLargest(assets: readonly Asset[], limit: number, isEligible: AssetPredicate): Asset[] {
+function takeLargestAssets(
+  assets: readonly Asset[],
+  limit: number,
+  isEligible: AssetPredicate,
+): Asset[] {
   // The sort is stable, so equal sizes stay oldest first.
   const keepLargest = (candidates: Asset[]): Asset[] =>
     candidates
@@ -81,9 +89,9 @@ export function takeDeckPage(
     case 'shuffle':
       return takeInOrder(assets, limit, isEligible, createShuffleOrder(assets.length, deck.seed));
     case 'recent':
-      return takeNewest(assets, limit, isEligible);
+      return takeNewestAssets(assets, limit, isEligible);
     case 'sizeDescending':
-      return takeLargest(assets, limit, isEligible);
+      return takeLargestAssets(assets, limit, isEligible);
     default:
       return takeInOrder(assets, limit, isEligible, (position) => position);
   }

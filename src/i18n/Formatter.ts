@@ -58,7 +58,9 @@ export class Formatter {
 
   /** Rounds down, so that 100% means all. */
   formatPercent(part: number, total: number): string {
-    return this.percentFormat.format(total === 0 ? 0 : Math.floor((part * 100) / total) / 100);
+    const ratio = total === 0 ? 0 : Math.floor((part * 100) / total) / 100;
+    // In the monospaced font, a space before the sign would be as wide as a digit.
+    return this.percentFormat.format(ratio).replace(/\s/, '');
   }
 
   /** Every size is an estimate, so show the result only beside the word "about". */

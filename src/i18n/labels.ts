@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Asset } from '../domain/asset';
 import type { Deck } from '../domain/deck';
-import type { DeckFilter } from '../domain/deckFilter';
+import type { AlbumFilter, DeckFilter } from '../domain/deckFilter';
 import { formatDuration, type Formatter } from './Formatter';
 
 export function getFilterName(filter: DeckFilter, t: TFunction, formatter: Formatter): string {
@@ -26,6 +26,13 @@ export function getFilterName(filter: DeckFilter, t: TFunction, formatter: Forma
 
 export function getDeckName(deck: Deck, t: TFunction, formatter: Formatter): string {
   return deck.name || getFilterName(deck.filter, t, formatter);
+}
+
+/** `excludedAlbum` is the excluded album that made the library read fail, if one did. */
+export function getReadErrorTitle(excludedAlbum: AlbumFilter | undefined, t: TFunction): string {
+  return excludedAlbum
+    ? t('exclusions.readFailed', { name: excludedAlbum.albumTitle })
+    : t('library.readFailed');
 }
 
 /** Describes an asset to screen readers. */

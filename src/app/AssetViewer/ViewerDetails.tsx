@@ -30,7 +30,7 @@ export function ViewerDetails({ asset, onPrevious, onNext }: ViewerDetailsProps)
         onPress={() => onPrevious?.()}
       />
       <View style={styles.details}>
-        {title && (
+        {title !== '' && (
           <AppText variant="detailStrong" isConstrained numberOfLines={1} ellipsizeMode="middle">
             {title}
           </AppText>

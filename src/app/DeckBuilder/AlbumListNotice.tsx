@@ -4,16 +4,14 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { spacing } from '../../design/layout';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAlbumRecoveryActions } from '../../hooks/useAlbumRecoveryActions';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import type { AlbumListResult } from '../../store/albums/albumThunks';
-import { openSystemSettings } from '../../store/library/permissionThunks';
-import { refreshLibrary } from '../../store/library/refreshLibrary';
 
 /** Says why no albums follow the categories, which stay usable. */
 export function AlbumListNotice({ status }: Pick<AlbumListResult, 'status'>): ReactNode {
   const { t } = useLocalization();
-  const dispatch = useAppDispatch();
+  const recoveryActions = useAlbumRecoveryActions();
   switch (status) {
     case 'ready':
       return null;
@@ -24,22 +22,14 @@ export function AlbumListNotice({ status }: Pick<AlbumListResult, 'status'>): Re
         </AppText>
       );
     case 'restricted':
-      return (
-        <Banner
-          icon="lock-closed"
-          title={t('albums.restricted')}
-          actionLabel={t('permission.openSettings')}
-          onPress={() => dispatch(openSystemSettings())}
-        />
-      );
     case 'failed':
       return (
         <Banner
-          icon="alert-circle"
-          iconColor="letGo"
-          title={t('albums.failed')}
-          actionLabel={t('common.tryAgain')}
-          onPress={() => dispatch(refreshLibrary())}
+          icon={status === 'failed' ? 'alert-circle' : 'lock-closed'}
+          iconColor={status === 'failed' ? 'letGo' : 'accent'}
+          title={t(`albums.${status}`)}
+          actionLabel={recoveryActions[status].label}
+          onPress={recoveryActions[status].onPress}
         />
       );
   }

@@ -1,5 +1,6 @@
-import { useRef, type ReactNode, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode, type RefObject } from 'react';
 import {
+  Keyboard,
   ScrollView,
   View,
   type ScrollViewInstance,
@@ -25,6 +26,13 @@ export function FormScrollView({ inputRef, children }: FormScrollViewProps): Rea
       scrollViewRef.current?.scrollTo({ y: y - FIELD_LABEL_HEIGHT }),
     );
   }
+
+  // iOS animates the resize after the layout event, and until then clamps a scroll to the old size.
+  const handleKeyboardShown = useEffectEvent(scrollToFocusedInput);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShown());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <ScrollView

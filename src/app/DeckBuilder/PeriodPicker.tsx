@@ -5,7 +5,7 @@ import { DateRangeFields } from '../../components/DateRangeFields';
 import { LabeledSection } from '../../components/LabeledSection';
 import { radius, spacing } from '../../design/layout';
 import { PERIOD_PRESETS, type PeriodDraft } from '../../domain/deckDraft';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { Chip } from './Chip';
 import { ChipScroller } from './ChipScroller';
@@ -25,7 +25,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode {
   const { t, formatter } = useLocalization();
   // On a short phone, wrapped presets would push the chosen preset's picker out of view.
-  const PresetGroup = useIsCompact() ? ChipScroller : WrappedChips;
+  const PresetGroup = useIsShort() ? ChipScroller : WrappedChips;
   return (
     <LabeledSection label={t('builder.period')}>
       <View style={styles.pickers}>

@@ -26,7 +26,7 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
     return (
       <View>
         <SectionHeader title={t('deckName.day')} />
-        <View style={[styles.scroller, styles.covers, styles.skeletons]}>
+        <View style={styles.skeletons}>
           {Array.from({ length: SKELETON_COUNT }, (_, index) => (
             <View key={index} aria-hidden={index > 0} style={styles.year}>
               <Skeleton style={styles.cover} />
@@ -86,7 +86,12 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  skeletons: { flexDirection: 'row', overflow: 'hidden' },
+  skeletons: {
+    flexDirection: 'row',
+    gap: spacing.small,
+    marginRight: -spacing.screen,
+    overflow: 'hidden',
+  },
   scroller: { marginHorizontal: -spacing.screen },
   // A few years share the whole width.
   covers: { flexGrow: 1, gap: spacing.small, paddingHorizontal: spacing.screen },

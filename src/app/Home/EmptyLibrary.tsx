@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '../../components/EmptyState';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectPermissionStatus } from '../../store/library/librarySelectors';
@@ -11,12 +11,12 @@ import { refreshLibrary } from '../../store/library/refreshLibrary';
 export function EmptyLibrary(): ReactNode {
   const { t } = useLocalization();
   const dispatch = useAppDispatch();
-  const isCompact = useIsCompact();
+  const isShort = useIsShort();
 
   if (useAppSelector(selectPermissionStatus) === 'limited') {
     return (
       <EmptyState
-        icon={isCompact ? undefined : 'add'}
+        icon={isShort ? undefined : 'add'}
         title={t('library.limitedEmptyTitle')}
         message={t('library.limitedEmptyText')}
         action={{ label: t('library.choosePhotos'), onPress: () => dispatch(chooseMorePhotos()) }}

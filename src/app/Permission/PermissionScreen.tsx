@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ThumbnailStack } from '../../components/ThumbnailStack';
 import { spacing } from '../../design/layout';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectPermissionStatus } from '../../store/library/librarySelectors';
@@ -27,16 +27,16 @@ export function PermissionScreen(): ReactNode {
   const { width, height } = useWindowDimensions();
   const paddingBottom = useBottomPadding();
 
-  const isCompact = useIsCompact();
+  const isShort = useIsShort();
   const isDenied = status === 'denied' || status === 'blocked';
-  const artworkWidth = isCompact
+  const artworkWidth = isShort
     ? height * 0.24
-    : Math.min(width - 56, height * (isDenied ? 0.32 : 0.4));
+    : Math.min(width - 56, height * (isDenied ? 0.26 : 0.4));
 
   return (
     <Screen hasGlow>
-      <ScrollView contentContainerStyle={[styles.content, isCompact && styles.compactContent]}>
-        {!(isCompact && isDenied) && (
+      <ScrollView contentContainerStyle={[styles.content, isShort && styles.shortContent]}>
+        {!(isShort && isDenied) && (
           <View style={styles.artwork}>
             <ThumbnailStack width={artworkWidth} />
           </View>
@@ -45,7 +45,7 @@ export function PermissionScreen(): ReactNode {
           <AppText variant="monoCaption" color="accent" style={styles.brand}>
             RIFFLE
           </AppText>
-          <AppText role="heading" variant={isCompact ? 'heading' : 'title'}>
+          <AppText role="heading" variant={isShort ? 'heading' : 'title'}>
             {t('permission.title')}
           </AppText>
         </View>
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.extraLarge,
     paddingVertical: spacing.medium,
   },
-  compactContent: { gap: 10 },
+  shortContent: { gap: 10 },
   artwork: { alignItems: 'center' },
   headline: { gap: spacing.tiny, marginBottom: spacing.tiny },
   brand: { letterSpacing: 3 },

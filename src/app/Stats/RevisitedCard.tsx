@@ -28,8 +28,7 @@ export function RevisitedCard(): ReactNode {
       ) : (
         <View style={styles.figures}>
           <AppText variant="monoDisplay" color="white">
-            {/* In this font, a space before the sign would be as wide as a digit. */}
-            {formatter.formatPercent(revisitedCount, total).replace(/\s/, '')}
+            {formatter.formatPercent(revisitedCount, total)}
           </AppText>
           <AppText variant="detail" color="white">
             {t('common.position', { position: revisitedCount, total })}

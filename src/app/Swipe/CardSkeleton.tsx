@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Skeleton } from '../../components/Skeleton';
+import { SkeletonLines } from '../../components/SkeletonLines';
 import { radius, spacing } from '../../design/layout';
 import { createThemedStyles } from '../../design/theme';
 
@@ -12,8 +13,7 @@ export function CardSkeleton(): ReactNode {
     <View style={styles.card}>
       <Skeleton style={styles.image} />
       <View style={styles.caption}>
-        <View style={[styles.line, styles.date]} />
-        <View style={[styles.line, styles.time]} />
+        <SkeletonLines />
       </View>
     </View>
   );
@@ -27,8 +27,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   image: { flex: 1, borderRadius: 0 },
-  caption: { gap: spacing.small, paddingHorizontal: spacing.screen, paddingVertical: 17 },
-  line: { borderRadius: radius.pill, backgroundColor: colors.border },
-  date: { width: 164, height: 18 },
-  time: { width: 120, height: 12 },
+  caption: { padding: spacing.screen },
 }));

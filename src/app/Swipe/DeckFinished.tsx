@@ -9,7 +9,7 @@ import { StatStrip } from '../../components/StatStrip';
 import { ThumbnailStack } from '../../components/ThumbnailStack';
 import { spacing } from '../../design/layout';
 import type { Deck } from '../../domain/deck';
-import { useIsCompact } from '../../hooks/useIsCompact';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { getDeckName } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
@@ -19,8 +19,8 @@ import type { SwipeSession } from '../../store/swipeSession/swipeSessionSlice';
 import { undoSwipe } from '../../store/swipeSession/swipeThunks';
 import { DeckFinishedActions } from './DeckFinishedActions';
 
-/** The time that the last card takes to leave the window. */
-const CARD_EXIT_MS = 160;
+/** Lets the last card get most of the way out before it is covered. */
+const ENTRANCE_DELAY_MS = 160;
 
 interface DeckFinishedProps {
   deck: Deck;
@@ -39,11 +39,11 @@ export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishe
     Boolean(selectMatchingAssets(state, deck.filter)?.length),
   );
   const name = getDeckName(deck, t, formatter);
-  const isCompact = useIsCompact();
+  const isShort = useIsShort();
 
   return (
     <Animated.View
-      entering={FadeIn.delay(CARD_EXIT_MS).duration(320)}
+      entering={FadeIn.delay(ENTRANCE_DELAY_MS).duration(320)}
       style={StyleSheet.absoluteFill}
     >
       <Screen hasGlow>
@@ -69,18 +69,18 @@ export function DeckFinished({ deck, session, onRepeat, onOpenTab }: DeckFinishe
         </View>
         <ScrollView contentContainerStyle={styles.content}>
           <Animated.View
-            entering={FadeInDown.delay(CARD_EXIT_MS).duration(520)}
+            entering={FadeInDown.delay(ENTRANCE_DELAY_MS).duration(400)}
             style={styles.artwork}
           >
             <ThumbnailStack
               assets={covers}
-              width={Math.min(width - 72, height * (isCompact ? 0.24 : 0.36))}
+              width={Math.min(width - 72, height * (isShort ? 0.24 : 0.36))}
             />
           </Animated.View>
-          <AppText role="heading" variant={isCompact ? 'heading' : 'title'} isCentered>
+          <AppText role="heading" variant={isShort ? 'heading' : 'title'} isCentered>
             {t('finished.title')}
           </AppText>
-          <AppText variant={isCompact ? 'detail' : 'body'} color="textMuted" isCentered>
+          <AppText variant={isShort ? 'detail' : 'body'} color="textMuted" isCentered>
             {deck.cursor > 0
               ? t('finished.summary', { count: deck.cursor, name })
               : t('finished.nothingLeft', { name })}

@@ -20,7 +20,7 @@ import type { DragFeedback } from './useCardMotion';
 
 const LARGE_BUTTON_SIZE = 60;
 const SMALL_BUTTON_SIZE = 50;
-/** In a narrower window the five labels would touch, so the icons stand alone. */
+/** Below this the five labels would touch. They ignore the text size, unlike `useIsNarrow`. */
 const MIN_LABELED_WINDOW_WIDTH = 360;
 
 interface ControlProps {

@@ -64,7 +64,7 @@ function springToRest(offsetX: SharedValue<number>, offsetY: SharedValue<number>
   offsetY.set(withSpring(0, RETURN_SPRING));
 }
 
-function springAway(offset: SharedValue<number>, distance: number, velocity: number): void {
+function startExitSpring(offset: SharedValue<number>, distance: number, velocity: number): void {
   'worklet';
   const target = offset.get() + distance + velocity * EXIT_PROJECTION_SECONDS;
   offset.set(withSpring(target, { ...EXIT_SPRING, velocity }));
@@ -102,8 +102,8 @@ export function useCardMotion(options: CardMotionOptions): CardMotion {
     }
     isExiting.set(true);
     const { x, y } = getDirectionVector(direction);
-    springAway(offsetX, x * windowWidth * EXIT_WIDTH_RATIO, velocityX);
-    springAway(offsetY, y * windowHeight, velocityY);
+    startExitSpring(offsetX, x * windowWidth * EXIT_WIDTH_RATIO, velocityX);
+    startExitSpring(offsetY, y * windowHeight, velocityY);
     scheduleOnRN(onSwipe, direction);
   }
 

@@ -29,8 +29,8 @@ describe('formatPercent', () => {
     expect(createFormatter('en').formatPercent(0, 0)).toBe('0%');
   });
 
-  it('puts a non-breaking space before the sign in German', () => {
-    expect(createFormatter('de').formatPercent(29, 100)).toBe('29\u00a0%');
+  it('leaves out the space that German puts before the sign', () => {
+    expect(createFormatter('de').formatPercent(29, 100)).toBe('29%');
   });
 });
 

@@ -8,7 +8,7 @@ export const de: Translation = {
     gotIt: 'Alles klar',
     tryAgain: 'Erneut versuchen',
     start: 'Starten',
-    swipeAgain: 'Noch mal wischen',
+    swipeAgain: 'Noch einmal',
     select: 'Auswählen',
     seeThisDay: 'Diesen Tag ansehen',
     loading: 'Wird geladen',
@@ -55,7 +55,7 @@ export const de: Translation = {
     settings: 'Optionen',
   },
   permission: {
-    title: 'Entdecke deine Fotos neu, Bild für Bild',
+    title: 'Entdecke deine Fotos neu, Bild\u00a0für\u00a0Bild',
     rediscoverTitle: 'Wiederentdecken',
     rediscoverText: 'Misch Fotos aus allen Jahren oder wähle einen Zeitraum.',
     tidyTitle: 'Sicher aufräumen',
@@ -306,8 +306,8 @@ export const de: Translation = {
     addRange: 'Zeitraum ausblenden',
     confirmRange: 'Diese Tage ausblenden',
     remove: 'Einblenden',
-    readFailedText:
-      'Das ausgeblendete Album „{{name}}“ ist nicht lesbar. Versuche es erneut oder entferne es in den Einstellungen aus „Nie zeigen“.',
+    readFailed: 'Das ausgeblendete Album „{{name}}“ lässt sich nicht laden',
+    readFailedText: 'Versuche es erneut oder entferne es in den Optionen aus „Nie zeigen“.',
   },
   notice: {
     favoriteWriteFailed: 'Favorit konnte in der Galerie nicht aktualisiert werden',

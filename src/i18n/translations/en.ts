@@ -304,8 +304,8 @@ export const en = {
     addRange: 'Hide a date range',
     confirmRange: 'Hide these dates',
     remove: 'Show again',
-    readFailedText:
-      "The hidden album “{{name}}” can't be read. Try again, or remove it from Never show in Settings.",
+    readFailed: "Couldn't read the hidden album “{{name}}”",
+    readFailedText: 'Try again, or remove it from Never show in Settings.',
   },
   notice: {
     favoriteWriteFailed: "Couldn't update favourite in Photos",

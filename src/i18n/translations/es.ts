@@ -305,8 +305,8 @@ export const es: Translation = {
     addRange: 'Ocultar un periodo',
     confirmRange: 'Ocultar estas fechas',
     remove: 'Mostrar',
-    readFailedText:
-      'No se puede leer el álbum oculto «{{name}}». Reinténtalo o quítalo de «No mostrar nunca» en Ajustes.',
+    readFailed: 'No se puede leer el álbum oculto «{{name}}»',
+    readFailedText: 'Reinténtalo o quítalo de «No mostrar nunca» en Ajustes.',
   },
   notice: {
     favoriteWriteFailed: 'No se pudo actualizar la favorita en la galería',

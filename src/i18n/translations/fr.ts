@@ -306,8 +306,9 @@ export const fr: Translation = {
     addRange: 'Masquer une période',
     confirmRange: 'Masquer ces dates',
     remove: 'Réafficher',
+    readFailed: 'Impossible de lire l’album masqué «\u00a0{{name}}\u00a0»',
     readFailedText:
-      'L’album masqué «\u00a0{{name}}\u00a0» est illisible. Réessayez, ou retirez-le de «\u00a0Ne jamais montrer\u00a0» dans les réglages.',
+      'Réessayez, ou retirez-le de «\u00a0Ne jamais montrer\u00a0» dans les réglages.',
   },
   notice: {
     favoriteWriteFailed: 'Impossible de mettre à jour le favori dans la galerie',

@@ -26,6 +26,7 @@ interface BatchResult {
 }
 
 const NOTHING_DELETED: AssetSummary = { count: 0, estimatedBytes: 0 };
+const FAILED_RESULT: DeletionResult = { deleted: NOTHING_DELETED, hasFailed: true };
 
 /** The only caller of the device deletion. A cancel or a failure stops the remaining batches. */
 function deleteInBatches(assetIds: readonly string[]): AppThunk<Promise<BatchResult>> {
@@ -58,7 +59,7 @@ function deleteAndVerify(
 ): AppThunk<Promise<DeletionResult>> {
   return async (dispatch, getState) => {
     // The index may be stale: an id can have vanished, name another photo or be a favourite by now.
-    if (!(await dispatch(refreshLibrary()))) return { deleted: NOTHING_DELETED, hasFailed: true };
+    if (!(await dispatch(refreshLibrary()))) return FAILED_RESULT;
     const plan = planDeletion(getState(), assetIds);
     if (!includesFlagged && plan.unflaggedAssetIds.length < plan.assetIds.length) {
       return { deleted: NOTHING_DELETED, hasFailed: false, flaggedPlan: plan };
@@ -72,7 +73,7 @@ function deleteAndVerify(
     const isRefreshed = await dispatch(refreshLibrary());
     // After a change to limited access, a missing asset may merely be outside the selection.
     const hasLostFullAccess = wasAccessFull && selectPermissionStatus(getState()) !== 'full';
-    if (!isRefreshed || hasLostFullAccess) return { deleted: NOTHING_DELETED, hasFailed: true };
+    if (!isRefreshed || hasLostFullAccess) return FAILED_RESULT;
 
     const index = selectIndex(getState());
     const entries = confirmedEntries.filter(({ asset }) => !index?.getAsset(asset.id));
@@ -96,8 +97,13 @@ export function deletePendingAssets(
   return async (dispatch, getState) => {
     if (selectIsDeleting(getState())) return { deleted: NOTHING_DELETED, hasFailed: false };
     dispatch(deletionStarted());
-    const result = await dispatch(deleteAndVerify(assetIds, options));
-    dispatch(deletionFinished(result));
-    return result;
+    let result = FAILED_RESULT;
+    try {
+      result = await dispatch(deleteAndVerify(assetIds, options));
+      return result;
+    } finally {
+      // The dialog blocks the app until this action, so an unexpected error must not skip it.
+      dispatch(deletionFinished(result));
+    }
   };
 }

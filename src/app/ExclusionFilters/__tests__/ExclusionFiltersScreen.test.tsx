@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { createMetadataAt } from '../../../../testing/factories';
 import { openTab, pressButton } from '../../../../testing/screens/actions';
 import { pickDate } from '../../../../testing/screens/datePicker';
@@ -90,7 +88,7 @@ describe('a hidden album that cannot be read at launch', () => {
   });
 
   it('is named in the error', () => {
-    expect(screen.getByText(/^The hidden album “Private” can't be read/)).toBeOnTheScreen();
+    expect(getHeading("Couldn't read the hidden album “Private”")).toBeOnTheScreen();
   });
 
   it('stops blocking the library after "Show again"', async () => {
@@ -101,6 +99,18 @@ describe('a hidden album that cannot be read at launch', () => {
 
     expect(getButton(/^Random Shuffle, 2 still to see/)).toBeOnTheScreen();
   });
+});
+
+it('names a hidden album that makes a refresh fail', async () => {
+  const app = await renderApp(LIBRARY);
+  await openExclusionFilters();
+  await excludeAlbum();
+  await returnToHome();
+  app.photoLibrary.operations.getAlbumAssetIds.setFailing(true);
+
+  await app.returnToForeground();
+
+  expect(getButton("Couldn't read the hidden album “Private”, Try again")).toBeOnTheScreen();
 });
 
 describe('the album picker', () => {

@@ -86,6 +86,17 @@ describe('"Delete all"', () => {
     expect(queryButton('Done')).toBeNull();
   });
 
+  it('keeps its result while access is lost and granted again', async () => {
+    const app = await openReview({ pendingAssetCount: 2 });
+    await pressButton('Delete all');
+
+    await app.returnToForeground(() => app.photoLibrary.device.setPermissionStatus('blocked'));
+    await app.returnToForeground(() => app.photoLibrary.device.setPermissionStatus('full'));
+    await openTab('Review');
+
+    expect(getHeading('2 items deleted')).toBeOnTheScreen();
+  });
+
   it('reports a failure', async () => {
     const { photoLibrary } = await openReview({ pendingAssetCount: 2 });
     photoLibrary.operations.deleteAssets.failNext();
