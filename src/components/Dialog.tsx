@@ -68,7 +68,7 @@ export function Dialog({
             {children}
           </ScrollView>
           {/* Outside the scroll view, so that large text and the keyboard never hide them. */}
-          <View style={[styles.stack, styles.actions]}>
+          <View style={actions.length > 0 ? [styles.stack, styles.actions] : styles.spacer}>
             {actions.map((action) => (
               <Button key={action.label} {...action} />
             ))}
@@ -105,6 +105,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.small,
   },
   actions: { padding: spacing.screen, paddingTop: spacing.small },
+  spacer: { height: spacing.large },
   artwork: { alignItems: 'center' },
   stack: { gap: spacing.small },
 }));

@@ -20,7 +20,7 @@ body {
 
 /* Stands in for the line break strategies that AppText sets on the phones. */
 [style*='text-align: center'] {
-  text-wrap: balance;
+  text-wrap-style: balance;
 }
 
 input,
