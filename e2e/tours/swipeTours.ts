@@ -51,8 +51,8 @@ export const SWIPE_TOURS: Record<string, Tour> = {
     await preview.goBack();
     await preview.openTab('review');
     await capture('review-image-errors');
-    await preview.getTiles().first().click();
-    await preview.waitForText(t('asset.loadFailed'));
+    await preview.getByLabel('button', t('asset.photo')).first().click();
+    await preview.waitForText(t('asset.photoLoadFailed'));
     await capture('viewer-image-error');
   },
 

@@ -15,7 +15,7 @@ import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 
 const DECISION_BADGES = {
-  keep: { icon: 'checkmark', labelKey: 'asset.kept' },
+  keep: { icon: 'checkmark-circle', labelKey: 'asset.kept' },
   letGo: { icon: 'trash', labelKey: 'asset.toLetGo' },
 } as const;
 

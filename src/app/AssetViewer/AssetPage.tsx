@@ -121,7 +121,7 @@ export function AssetPage({
       {asset.mediaType === 'video' && <PlayButton onPress={onPlay} />}
       {asset.mediaType === 'photo' && status === 'failed' && (
         <MediaError
-          message={t('asset.loadFailed')}
+          message={t('asset.photoLoadFailed')}
           actions={[{ label: t('common.tryAgain'), onPress: retry }]}
         />
       )}

@@ -31,7 +31,7 @@ export function CardBadges({
         {earlierAction && (
           <PhotoBadge
             isLarge
-            icon={earlierAction === 'keep' ? 'checkmark' : 'trash'}
+            icon={earlierAction === 'keep' ? 'checkmark-circle' : 'trash'}
             iconColor={earlierAction}
             text={t(EARLIER_DECISION_KEYS[earlierAction])}
             textVariant="detailStrong"

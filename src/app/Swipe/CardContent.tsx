@@ -89,7 +89,7 @@ export function CardContent({
       </GestureDetector>
       {imageLoad.status === 'failed' ? (
         <MediaError
-          message={t('asset.loadFailed')}
+          message={t(`asset.${asset.mediaType}LoadFailed`)}
           actions={[
             { label: t('common.tryAgain'), onPress: imageLoad.retry },
             { label: t('swipe.skip'), onPress: () => dispatch(cardSkipped(asset)) },

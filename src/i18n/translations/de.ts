@@ -44,7 +44,8 @@ export const de: Translation = {
     kept: 'Behalten',
     toLetGo: 'Kann weg',
     play: 'Video abspielen',
-    loadFailed: 'Das Foto lässt sich nicht laden',
+    photoLoadFailed: 'Das Foto lässt sich nicht laden',
+    videoLoadFailed: 'Das Video lässt sich nicht laden',
     playbackFailed: 'Das Video lässt sich nicht abspielen',
   },
   tabs: {

@@ -43,7 +43,8 @@ export const en = {
     kept: 'Kept',
     toLetGo: 'To let go',
     play: 'Play video',
-    loadFailed: "Couldn't load this photo",
+    photoLoadFailed: "Couldn't load this photo",
+    videoLoadFailed: "Couldn't load this video",
     playbackFailed: "Couldn't play this video",
   },
   tabs: {

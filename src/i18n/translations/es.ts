@@ -44,7 +44,8 @@ export const es: Translation = {
     kept: 'Guardada',
     toLetGo: 'Por soltar',
     play: 'Reproducir vídeo',
-    loadFailed: 'No se pudo cargar esta foto',
+    photoLoadFailed: 'No se pudo cargar esta foto',
+    videoLoadFailed: 'No se pudo cargar este vídeo',
     playbackFailed: 'No se pudo reproducir este vídeo',
   },
   tabs: {

@@ -45,7 +45,8 @@ export const fr: Translation = {
     kept: 'Gardée',
     toLetGo: 'Écartée',
     play: 'Lire la vidéo',
-    loadFailed: 'Impossible de charger cette photo',
+    photoLoadFailed: 'Impossible de charger cette photo',
+    videoLoadFailed: 'Impossible de charger cette vidéo',
     playbackFailed: 'Impossible de lire cette vidéo',
   },
   tabs: {

@@ -88,6 +88,15 @@ describe('a card whose image failed', () => {
   });
 });
 
+it('calls a video a video when its poster times out', async () => {
+  await renderApp({ assets: createLibrary(1, () => ({ mediaType: 'video' })) });
+  await openOrderedDeck();
+
+  await advanceTime(IMAGE_LOAD_TIMEOUT_MS);
+
+  expect(screen.getByText("Couldn't load this video")).toBeOnTheScreen();
+});
+
 describe('the details of a card', () => {
   async function openDeckWithSwipedPhotos(): Promise<void> {
     await openDeckBuilder();
