@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../design/layout';
-import { useHasLargeText } from '../hooks/useHasLargeText';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
 
@@ -19,7 +19,7 @@ export function PhotoScreenHeader({
   position,
   trailing,
 }: PhotoScreenHeaderProps): ReactNode {
-  const titleLineCount = useHasLargeText() ? 2 : 1;
+  const titleLineCount = useIsNarrow() ? 2 : 1;
 
   useEffect(() => {
     if (position) AccessibilityInfo.announceForAccessibility(position);

@@ -4,9 +4,13 @@ import { View } from 'react-native';
 import type { ColorName } from '../design/colors';
 import { radius } from '../design/layout';
 import { createThemedStyles } from '../design/theme';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { AppText } from './AppText';
 import { Skeleton } from './Skeleton';
+
+/** On a narrow screen, a longer figure would touch the dividers at full size. */
+const MAX_NARROW_VALUE = 9999;
 
 interface Stat {
   label: string;
@@ -18,6 +22,7 @@ interface Stat {
 export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactNode {
   const styles = useStyles();
   const { t, formatter } = useLocalization();
+  const isCrowded = useIsNarrow() && stats.some(({ value }) => (value ?? 0) > MAX_NARROW_VALUE);
   return (
     <View style={styles.strip}>
       {stats.map(({ label, value, color }, index) => {
@@ -33,7 +38,12 @@ export function StatStrip({ stats }: { stats: readonly Stat[] }): ReactNode {
             {value === null ? (
               <Skeleton style={styles.skeleton} />
             ) : (
-              <AppText variant="monoLarge" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant={isCrowded ? 'monoBody' : 'monoLarge'}
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {text}
               </AppText>
             )}

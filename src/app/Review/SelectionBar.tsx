@@ -7,6 +7,9 @@ import { spacing } from '../../design/layout';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 
+/** A longer count needs the icon's room. */
+const MAX_COUNT_WITH_ICONS = 99;
+
 interface SelectionBarProps {
   selectedCount: number;
   onDelete: () => void;
@@ -15,14 +18,14 @@ interface SelectionBarProps {
 
 export function SelectionBar({ selectedCount, onDelete, onRescue }: SelectionBarProps): ReactNode {
   const { t } = useLocalization();
-  const isNarrow = useIsNarrow();
+  const hasIcons = !useIsNarrow() && selectedCount <= MAX_COUNT_WITH_ICONS;
   const disabled = selectedCount === 0;
   return (
     <BottomBar>
       <View style={styles.buttons}>
         <Button
           variant="destructiveOutline"
-          icon={isNarrow ? undefined : 'trash'}
+          icon={hasIcons ? 'trash' : undefined}
           label={t('review.deleteCount', { total: selectedCount })}
           disabled={disabled}
           onPress={onDelete}
@@ -30,7 +33,7 @@ export function SelectionBar({ selectedCount, onDelete, onRescue }: SelectionBar
         />
         <Button
           variant="keep"
-          icon={isNarrow ? undefined : 'checkmark'}
+          icon={hasIcons ? 'checkmark' : undefined}
           label={t('review.rescueCount', { total: selectedCount })}
           disabled={disabled}
           onPress={onRescue}
