@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlbumList } from '../../components/AlbumList';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { LabeledSection } from '../../components/LabeledSection';
 import { LibraryBanners } from '../../components/LibraryBanners';
 import { radius, spacing } from '../../design/layout';
@@ -12,7 +13,6 @@ import { joinLabels } from '../../i18n/labels';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { AlbumListNotice } from './AlbumListNotice';
 import { Chip } from './Chip';
-import { ChipScroller } from './ChipScroller';
 import { useCategoryCountLabel } from './useCategoryCountLabel';
 
 const CATEGORIES: readonly Category[] = [
@@ -70,7 +70,7 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
           <View style={styles.header}>
             {header}
             <LabeledSection label={t('builder.categories')}>
-              <ChipScroller>
+              <HorizontalScroller>
                 {filters.map((filter) => (
                   <CategoryChip
                     key={filter.category}
@@ -78,7 +78,7 @@ export function CollectionPicker({ header, onSelect }: CollectionPickerProps): R
                     onPress={() => onSelect(filter)}
                   />
                 ))}
-              </ChipScroller>
+              </HorizontalScroller>
             </LabeledSection>
             <LabeledSection label={t('albums.title')} />
           </View>

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { DateRangeFields } from '../../components/DateRangeFields';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { LabeledSection } from '../../components/LabeledSection';
 import { radius, spacing } from '../../design/layout';
 import { PERIOD_PRESETS, type PeriodDraft } from '../../domain/deckDraft';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useLocalization } from '../../i18n/LocalizationProvider';
 import { Chip } from './Chip';
-import { ChipScroller } from './ChipScroller';
 import { YearPicker } from './YearPicker';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
@@ -25,7 +25,7 @@ interface PeriodPickerProps {
 export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactNode {
   const { t, formatter } = useLocalization();
   // On a short phone, wrapped presets would push the chosen preset's picker out of view.
-  const PresetGroup = useIsShort() ? ChipScroller : WrappedChips;
+  const PresetGroup = useIsShort() ? HorizontalScroller : WrappedChips;
   return (
     <LabeledSection label={t('builder.period')}>
       <View style={styles.pickers}>

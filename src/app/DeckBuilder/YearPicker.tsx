@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { radius } from '../../design/layout';
 import { getSelectableYears } from '../../domain/dateRange';
 import { useAppSelector } from '../../hooks/useStore';
@@ -10,7 +11,6 @@ import { useLocalization } from '../../i18n/LocalizationProvider';
 import { selectAssetCountsByYear } from '../../store/decks/overviewSelectors';
 import { selectOldestYear } from '../../store/library/librarySelectors';
 import { Chip } from './Chip';
-import { ChipScroller } from './ChipScroller';
 
 interface YearPickerProps {
   value: number;
@@ -23,7 +23,7 @@ export function YearPicker({ value, onChange }: YearPickerProps): ReactNode {
   const countsByYear = useAppSelector(selectAssetCountsByYear);
 
   return (
-    <ChipScroller role="radiogroup" aria-label={t('builder.year')}>
+    <HorizontalScroller role="radiogroup" aria-label={t('builder.year')}>
       {years.map((year) => {
         const count = countsByYear && (countsByYear.get(year) ?? 0);
         return (
@@ -42,7 +42,7 @@ export function YearPicker({ value, onChange }: YearPickerProps): ReactNode {
           />
         );
       })}
-    </ChipScroller>
+    </HorizontalScroller>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { HorizontalScroller } from '../../components/HorizontalScroller';
 import { PhotoBadge } from '../../components/PhotoBadge';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Skeleton } from '../../components/Skeleton';
@@ -61,12 +62,7 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
           />
         }
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.covers}
-      >
+      <HorizontalScroller>
         {years.map(({ year, assetCount: count, cover }) => (
           <Touchable
             key={year}
@@ -80,7 +76,7 @@ export function AnniversarySection({ today }: { today: IsoDate }): ReactNode {
             </View>
           </Touchable>
         ))}
-      </ScrollView>
+      </HorizontalScroller>
     </View>
   );
 }
@@ -92,9 +88,7 @@ const styles = StyleSheet.create({
     marginRight: -spacing.screen,
     overflow: 'hidden',
   },
-  scroller: { marginHorizontal: -spacing.screen },
   // A few years share the whole width.
-  covers: { flexGrow: 1, gap: spacing.small, paddingHorizontal: spacing.screen },
   year: { flexGrow: 1, width: 100 },
   cover: { height: 116, borderRadius: radius.control },
   badge: { position: 'absolute', left: 6, bottom: 6 },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
-import { spacing } from '../../design/layout';
+import { spacing } from '../design/layout';
 
-/** One row of chips that scrolls sideways, from edge to edge of the screen. */
-export function ChipScroller(
+/** One row that scrolls sideways, from edge to edge of the screen. */
+export function HorizontalScroller(
   props: Pick<ScrollViewProps, 'role' | 'aria-label' | 'children'>,
 ): ReactNode {
   return (
@@ -13,7 +13,7 @@ export function ChipScroller(
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
-      contentContainerStyle={styles.chips}
+      contentContainerStyle={styles.content}
       {...props}
     />
   );
@@ -21,5 +21,5 @@ export function ChipScroller(
 
 const styles = StyleSheet.create({
   scroller: { marginHorizontal: -spacing.screen },
-  chips: { gap: spacing.small, paddingHorizontal: spacing.screen },
+  content: { flexGrow: 1, gap: spacing.small, paddingHorizontal: spacing.screen },
 });
