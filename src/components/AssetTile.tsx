@@ -9,15 +9,13 @@ import { getAssetLabel, joinLabels } from '../i18n/labels';
 import { useLocalization } from '../i18n/LocalizationProvider';
 import { selectDecisionAction } from '../store/decisions/decisionSelectors';
 import { selectIsFavorite } from '../store/favorites/favoriteSelectors';
+import { DECISION_ICONS } from './decisionIcons';
 import { PhotoBadge } from './PhotoBadge';
 import { SelectionOverlay } from './SelectionOverlay';
 import { Thumbnail } from './Thumbnail';
 import { Touchable } from './Touchable';
 
-const DECISION_BADGES = {
-  keep: { icon: 'checkmark-circle', labelKey: 'asset.kept' },
-  letGo: { icon: 'trash', labelKey: 'asset.toLetGo' },
-} as const;
+const DECISION_LABEL_KEYS = { keep: 'asset.kept', letGo: 'asset.toLetGo' } as const;
 
 interface AssetTileProps {
   asset: Asset;
@@ -55,7 +53,7 @@ export function AssetTile({
       aria-label={joinLabels([
         getAssetLabel(asset, t, formatter),
         isFavorite && t('asset.favorite'),
-        action && t(DECISION_BADGES[action].labelKey),
+        action && t(DECISION_LABEL_KEYS[action]),
       ])}
       onPress={() => onPress(asset)}
       onLongPress={onLongPress && (() => onLongPress(asset))}
@@ -67,7 +65,7 @@ export function AssetTile({
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.badges}>
-        {action && <PhotoBadge icon={DECISION_BADGES[action].icon} iconColor={action} />}
+        {action && <PhotoBadge icon={DECISION_ICONS[action]} iconColor={action} />}
         {isFavorite && <PhotoBadge icon="star" iconColor="favorite" />}
         {asset.mediaType === 'video' && (
           <PhotoBadge icon="play" text={formatDuration(asset.durationMs)} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DECISION_ICONS } from '../../components/decisionIcons';
 import { PhotoBadge } from '../../components/PhotoBadge';
 import { spacing } from '../../design/layout';
 import type { Asset } from '../../domain/asset';
@@ -31,7 +32,7 @@ export function CardBadges({
         {earlierAction && (
           <PhotoBadge
             isLarge
-            icon={earlierAction === 'keep' ? 'checkmark-circle' : 'trash'}
+            icon={DECISION_ICONS[earlierAction]}
             iconColor={earlierAction}
             text={t(EARLIER_DECISION_KEYS[earlierAction])}
             textVariant="detailStrong"
